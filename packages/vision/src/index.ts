@@ -1,0 +1,3 @@
+export * from './image';
+export * from './inference';
+export * from './pipeline/protocol';
