@@ -22,6 +22,8 @@ export interface DeviceAdapter {
   getMonotonicMs(): number;
   /** Cryptographically secure. */
   getRandomBytes(byteCount: number): Uint8Array;
+  /** A version 4 UUID from secure random bytes. */
+  createUuid(): string;
   /** Null when the platform does not tell. */
   getFreeStorageBytes(): Promise<number | null>;
   keepScreenAwake(): void;

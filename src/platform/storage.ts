@@ -8,7 +8,8 @@ export interface SecretStore {
 
 export interface KeyValueStore extends SecretStore {
   removeItem(key: string): Promise<void>;
-  getEntries(): Promise<[key: string, value: string][]>;
+  /** Reads only the values whose key starts with `keyPrefix`. */
+  getEntries(keyPrefix: string): Promise<[key: string, value: string][]>;
 }
 
 /** A value that the platform's `FormData` accepts as a file. */
