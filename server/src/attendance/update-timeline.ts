@@ -1,0 +1,68 @@
+import { sql } from 'kysely';
+import type { Context } from '../context';
+import type { Database } from '../database/schema';
+import { updateOvernightReview } from '../review/review-items';
+import { type Resolution, type ResolvedEvent, resolveTimeline } from './resolve-timeline';
+
+const RESOLUTION_COLUMNS = [
+  'resolvedDirection',
+  'isDuplicate',
+  'shiftId',
+  'endsOvernightShift',
+] as const satisfies (keyof Resolution)[];
+
+/** The person's events from `changedAt` on, and the last counted one before it. */
+function loadTimeline(
+  database: Database,
+  personId: string,
+  changedAt: Date,
+): Promise<ResolvedEvent[]> {
+  const events = database
+    .selectFrom('events')
+    .select(['id', 'occurredAt', 'direction', 'isSpecial', ...RESOLUTION_COLUMNS])
+    .select(sql<boolean>`kiosk_id is null`.as('isManualEntry'))
+    .select(sql<boolean>`status in ('void', 'declined')`.as('isExcluded'))
+    .where('personId', '=', personId);
+  const precedingEvent = events
+    .where('occurredAt', '<', changedAt)
+    .where('status', '=', 'counted')
+    .orderBy('occurredAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(1);
+  return events
+    .where('occurredAt', '>=', changedAt)
+    .unionAll(({ parens }) => parens(precedingEvent))
+    .execute();
+}
+
+/**
+ * Resolves the person's events again from `changedAt` on, stores what differs, and returns them.
+ * The caller holds the person's timeline lock.
+ */
+export async function updateTimeline(
+  { database, settings }: Context,
+  personId: string,
+  changedAt: Date,
+): Promise<ResolvedEvent[]> {
+  const storedEvents = await loadTimeline(database, personId, changedAt);
+  const resolvedEvents = resolveTimeline(
+    storedEvents.filter(event => event.occurredAt >= changedAt),
+    settings,
+    storedEvents.find(event => event.occurredAt < changedAt),
+  );
+  const storedEventsById = new Map(storedEvents.map(event => [event.id, event]));
+  for (const event of resolvedEvents) {
+    const storedEvent = storedEventsById.get(event.id);
+    if (RESOLUTION_COLUMNS.every(column => event[column] === storedEvent?.[column])) continue;
+    const { resolvedDirection, isDuplicate, shiftId, endsOvernightShift } = event;
+    await database
+      .updateTable('events')
+      .set({ resolvedDirection, isDuplicate, shiftId, endsOvernightShift })
+      .where('id', '=', event.id)
+      .execute();
+  }
+  if ([...storedEvents, ...resolvedEvents].some(event => event.endsOvernightShift)) {
+    await updateOvernightReview(database, personId);
+  }
+  return resolvedEvents;
+}

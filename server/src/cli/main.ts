@@ -1,0 +1,12 @@
+import { Command } from 'commander';
+import { reportFatalError } from '../report-fatal-error';
+import { addAccessCommands } from './access-commands';
+import { addEmployeeCommands } from './employee-commands';
+
+const program = new Command('npm run admin --')
+  .description('Administers the Lintel database at DATABASE_URL.')
+  .showHelpAfterError();
+addAccessCommands(program);
+addEmployeeCommands(program);
+
+await program.parseAsync().catch(reportFatalError);

@@ -1,0 +1,31 @@
+import { RECOMMENDED_RECOGNITION_THRESHOLD, meetsThreshold } from '@lintel/contract';
+import { computeMatchScore } from '@lintel/vision';
+import type { SearchResult } from './template-index';
+
+/** The cosine similarity by which the best candidate must lead the runner-up. */
+const MIN_MATCH_MARGIN = 0.05;
+
+export interface Match {
+  matchScore: number;
+  /** Empty below the threshold. Two, best first, when they score almost the same. */
+  personIds: string[];
+}
+
+export function computeBestScore({ candidates, gallerySize }: SearchResult): number {
+  return candidates.length > 0 ? computeMatchScore(candidates[0].cosineSimilarity, gallerySize) : 0;
+}
+
+export function decideMatch(result: SearchResult, threshold: number): Match {
+  const matchScore = computeBestScore(result);
+  if (!meetsThreshold(matchScore, threshold)) return { matchScore, personIds: [] };
+  const minSimilarity = result.candidates[0].cosineSimilarity - MIN_MATCH_MARGIN;
+  const personIds = result.candidates
+    .filter(candidate => candidate.cosineSimilarity > minSimilarity)
+    .map(candidate => candidate.personId);
+  return { matchScore, personIds };
+}
+
+/** Most guests are strangers, so a relaxed threshold would greet them by another guest's name. */
+export function getGuestThreshold(recognitionThreshold: number): number {
+  return Math.max(recognitionThreshold, RECOMMENDED_RECOGNITION_THRESHOLD);
+}

@@ -1,0 +1,30 @@
+import { type Context, closeContext, openContext } from './context';
+import { createApp } from './http/create-app';
+import { scheduleRetention } from './retention';
+import type { Settings } from './settings';
+
+export interface RunningServer {
+  url: string;
+  context: Context;
+  /** Finishes the requests in progress, then disconnects. */
+  close(): Promise<void>;
+}
+
+export async function startServer(settings: Settings): Promise<RunningServer> {
+  const context = await openContext(settings);
+  try {
+    const app = await createApp(context);
+    await context.gallery.loadIndexes(context.database);
+    const url = await app.listen({ port: settings.port, host: settings.host });
+    app.log.info({ timeZone: settings.timeZone }, 'server started');
+    const stopRetention = scheduleRetention(context, app.log);
+    const close = async (): Promise<void> => {
+      await Promise.all([app.close(), stopRetention()]);
+      await closeContext(context);
+    };
+    return { url, context, close };
+  } catch (error) {
+    await closeContext(context);
+    throw error;
+  }
+}
