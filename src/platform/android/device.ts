@@ -1,6 +1,7 @@
 import { getFSInfo } from '@dr.pogodin/react-native-fs';
 import { activateKeepAwake } from '@sayem314/react-native-keep-awake';
 import BootSplash from 'react-native-bootsplash';
+import uuid from 'react-native-uuid';
 import type { DeviceAdapter } from '../device';
 import { subscribeToNetwork } from '../network';
 import KioskDevice from './specs/NativeKioskDevice';
@@ -8,6 +9,8 @@ import KioskDevice from './specs/NativeKioskDevice';
 export const deviceAdapter: DeviceAdapter = {
   getMonotonicMs: () => KioskDevice.getMonotonicMs(),
   getRandomBytes: (byteCount) => Uint8Array.from(KioskDevice.getRandomBytes(byteCount)),
+  // The library's own generator is Math.random.
+  createUuid: () => uuid.v4({ random: KioskDevice.getRandomBytes(16) }),
   getFreeStorageBytes: async () => (await getFSInfo()).freeSpace,
   keepScreenAwake: activateKeepAwake,
   hideSplashScreen: () => void BootSplash.hide({ fade: true }),
