@@ -1,3 +1,21 @@
 export * from './image';
 export * from './inference';
 export * from './pipeline/protocol';
+export { KIOSK_MODEL_NAMES, MODEL_SPECS, PHOTO_MODEL_NAMES } from './models/specs';
+export { verifyModel } from './models/verification';
+export {
+  computeCosineSimilarity,
+  EMBEDDING_LENGTH,
+  EMBEDDING_MODEL_ID,
+  fuseEmbeddings,
+  normalizeEmbedding,
+} from './recognition/embedding';
+export { computeMatchScore, MAX_GALLERY_SIZE } from './recognition/match-score';
+export {
+  analyzePhoto,
+  analyzePhotoFace,
+  findPhotoFaces,
+  type PhotoAnalysis,
+} from './recognition/photo';
+export { analyzeFrame } from './pipeline/analyze-frame';
+export { createPipelineState, type PipelineState } from './pipeline/state';

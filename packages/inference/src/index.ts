@@ -1,0 +1,2 @@
+export { createModelRunner, type ModelRunnerOptions } from './browser';
+export type { ModelRunner } from './model-runner';

@@ -1,0 +1,60 @@
+import { MODEL_SPECS } from '../models/specs';
+import type { Detection } from './detection';
+import type { FaceMesh } from './mesh';
+
+export type QualityDefect = 'dark' | 'blurred' | 'uncertain';
+
+// Poor crops of different people have similar embeddings, so these limits prevent false matches.
+const MIN_DETECTION_SCORE = 0.8;
+const MIN_MESH_PRESENCE = 0.99;
+const MIN_SHARPNESS = 15;
+/** Low enough for dark skin in ordinary light. */
+const MIN_BRIGHTNESS = 30;
+/** Below this brightness, missing detail is attributed to the light and not to motion. */
+const DIM_BRIGHTNESS = 55;
+/** Leaves the central 80 × 80 pixels of the aligned crop, which hold no background. */
+const MARGIN_PIXELS = 16;
+
+/** Mean luma (0–255) and the variance of its Laplacian. */
+export function measureLuma(alignedFace: Float32Array): { brightness: number; sharpness: number } {
+  'worklet';
+  const { inputSize, scale, offset } = MODEL_SPECS.embedding;
+  const side = inputSize - 2 * MARGIN_PIXELS;
+  const luma = new Float32Array(side * side);
+  let lumaSum = 0;
+  for (let row = 0, index = 0; row < side; row++) {
+    let at = 3 * ((row + MARGIN_PIXELS) * inputSize + MARGIN_PIXELS);
+    for (let column = 0; column < side; column++, index++, at += 3) {
+      const value =
+        0.114 * alignedFace[at] + 0.587 * alignedFace[at + 1] + 0.299 * alignedFace[at + 2];
+      luma[index] = (value - offset) / scale;
+      lumaSum += luma[index];
+    }
+  }
+  let sum = 0;
+  let squareSum = 0;
+  for (let row = 1; row < side - 1; row++) {
+    for (let at = row * side + 1; at < (row + 1) * side - 1; at++) {
+      const laplacian =
+        luma[at - 1] + luma[at + 1] + luma[at - side] + luma[at + side] - 4 * luma[at];
+      sum += laplacian;
+      squareSum += laplacian * laplacian;
+    }
+  }
+  const count = (side - 2) ** 2;
+  return { brightness: lumaSum / luma.length, sharpness: squareSum / count - (sum / count) ** 2 };
+}
+
+/** Why the face's embedding would be unreliable, or null when it is fit for matching. */
+export function findQualityDefect(
+  detection: Detection,
+  mesh: FaceMesh,
+  alignedFace: Float32Array,
+): QualityDefect | null {
+  'worklet';
+  const { brightness, sharpness } = measureLuma(alignedFace);
+  if (brightness < MIN_BRIGHTNESS) return 'dark';
+  if (sharpness < MIN_SHARPNESS) return brightness < DIM_BRIGHTNESS ? 'dark' : 'blurred';
+  const isCertain = detection.score >= MIN_DETECTION_SCORE && mesh.presence >= MIN_MESH_PRESENCE;
+  return isCertain ? null : 'uncertain';
+}

@@ -1,0 +1,64 @@
+import { alignFace } from '../face/alignment';
+import {
+  estimateMesh,
+  getDetectionRegion,
+  getLandmarkRegion,
+  MIN_FACE_PRESENCE,
+} from '../face/mesh';
+import { estimateHeadPose, type HeadPose } from '../face/pose';
+import { findQualityDefect } from '../face/quality';
+import type { Rectangle } from '../image';
+import type { InferenceTask } from '../inference';
+import type { ImageSource } from '../models/sampling';
+import { computeEmbedding } from '../recognition/embedding';
+import { evaluateCaptureGate, isFrontal } from './gate';
+import type { Guidance } from './protocol';
+import type { Track } from './tracks';
+
+/** The selected face in the current frame. */
+export interface Observation {
+  source: ImageSource;
+  track: Track;
+  /** False when the mesh found no face at the detection; `pose` then has no meaning. */
+  hasMesh: boolean;
+  pose: HeadPose;
+  guidance: Guidance | null;
+  /** Whether pose and quality allow a reliable embedding, wherever in the preview the face is. */
+  isIdentifiable: boolean;
+  alignedFace: Float32Array;
+  embedding: number[] | null;
+}
+
+export function* observeFace(
+  source: ImageSource,
+  track: Track,
+  preview: Rectangle,
+): InferenceTask<Observation> {
+  'worklet';
+  const { detection, meshRegion } = track;
+  const mesh = yield* estimateMesh(source, meshRegion ?? getDetectionRegion(detection));
+  const hasMesh = mesh.presence >= MIN_FACE_PRESENCE;
+  track.meshRegion = hasMesh ? getLandmarkRegion(mesh.landmarks) : null;
+  const pose = estimateHeadPose(mesh.landmarks);
+  const alignedFace = alignFace(source, mesh.landmarks);
+  const defect = findQualityDefect(detection, mesh, alignedFace);
+  return {
+    source,
+    track,
+    hasMesh,
+    pose,
+    guidance: evaluateCaptureGate(detection.boundingBox, preview, pose, defect),
+    // A first mesh, from the detector's region, is too inexact for alignment.
+    isIdentifiable: meshRegion !== null && !defect && isFrontal(pose),
+    alignedFace,
+    embedding: null,
+  };
+}
+
+/** The embedding is the slowest stage, so it runs on demand and at most once per frame. */
+export function* getEmbedding(observation: Observation): InferenceTask<number[]> {
+  'worklet';
+  if (!observation.embedding)
+    observation.embedding = yield* computeEmbedding(observation.alignedFace);
+  return observation.embedding;
+}
