@@ -12,11 +12,15 @@ export const serverIdSchema = z.codec(z.union([z.string().min(1), z.number()]), 
   encode: id => id,
 });
 
-/** Trimmed text of at most `maxLength` characters. PostgreSQL cannot store NUL. */
+/**
+ * Trimmed text of at most `maxLength` characters. A line break counts as one, although multipart
+ * encoding sends CRLF. NUL is refused because PostgreSQL cannot store it.
+ */
 export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
+    .overwrite(text => text.replace(/\r\n?/g, '\n'))
     .max(maxLength)
     .refine(text => !text.includes('\0'), 'must not contain a NUL character');
 }
