@@ -1,0 +1,3 @@
+export * from './attendance-api';
+export * from './http-attendance-api';
+export * from './server-address';

@@ -1,0 +1,2 @@
+export * from './connection-monitor';
+export * from './connection-test';
