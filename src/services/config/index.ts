@@ -1,0 +1,3 @@
+export * from './config-storage';
+export * from './kiosk-config';
+export * from './settings-forms';

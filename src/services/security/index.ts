@@ -1,0 +1,2 @@
+export { AdminAccess } from './admin-access';
+export type { AttemptResult } from './attempt-limiter';
