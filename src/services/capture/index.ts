@@ -1,0 +1,9 @@
+export * from './capture-reducer';
+export * from './capture-state';
+export { getFrameState, getStatusFeedback, type FrameState } from './feedback';
+export { getExcludedTrackIds, isCameraActive, isCaptureEnabled, isDimmed } from './frames';
+export { hasAdminTimedOut } from './operator';
+export { getSpecialRequest } from './special';
+export { getEventOutcome, isAccepted } from './submissions';
+export { CameraWatchdog } from './watchdog';
+export * from './frame-statistics';
