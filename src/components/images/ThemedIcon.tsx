@@ -1,0 +1,23 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { usePalette, type ColorName } from '../../themes';
+
+interface ThemedIconProps {
+  icon: LucideIcon;
+  color?: ColorName;
+  size?: number;
+}
+
+/** A decorative icon. The words beside it, or its button's label, carry the meaning. */
+export function ThemedIcon({
+  icon: Icon,
+  color = 'text',
+  size = 24,
+}: ThemedIconProps): ReactElement {
+  return (
+    <View aria-hidden>
+      <Icon color={usePalette()[color]} size={Math.round(size)} />
+    </View>
+  );
+}

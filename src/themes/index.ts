@@ -1,0 +1,3 @@
+export * from './metrics';
+export * from './navigation-themes';
+export * from './typography';
