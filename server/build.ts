@@ -1,4 +1,5 @@
-import { rm } from 'node:fs/promises';
+import { cp, rm } from 'node:fs/promises';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
 import inferencePackage from '../packages/inference/package.json';
@@ -28,3 +29,4 @@ await build({
   target: 'node20',
   sourcemap: true,
 });
+await cp(resolvePath('src/office/static'), join(outputDirectory, 'static'), { recursive: true });

@@ -8,3 +8,19 @@ export function groupBy<Item, Key>(items: Item[], getKey: (item: Item) => Key): 
   }
   return groups;
 }
+
+/** Groups consecutive `items` into non-empty batches. */
+export async function* splitIntoBatches<Item>(
+  items: AsyncIterable<Item>,
+  startsNewBatch: (item: Item, batch: Item[]) => boolean,
+): AsyncGenerator<Item[]> {
+  let batch: Item[] = [];
+  for await (const item of items) {
+    if (batch.length > 0 && startsNewBatch(item, batch)) {
+      yield batch;
+      batch = [];
+    }
+    batch.push(item);
+  }
+  if (batch.length > 0) yield batch;
+}

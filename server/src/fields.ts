@@ -6,7 +6,7 @@ import { z } from 'zod';
 function createLimitedTextSchema(maxLength: number): z.ZodType<string, string> {
   return z
     .string()
-    .overwrite(text => text.normalize().replaceAll('\r\n', '\n').trim())
+    .overwrite(text => text.normalize().trim())
     .max(maxLength, `Use at most ${maxLength} characters.`)
     .pipe(createTextSchema(maxLength));
 }
@@ -27,3 +27,8 @@ const DATE_MESSAGE = 'Enter a date such as 2026-03-31.';
 export const dateSchema = z.iso
   .date({ error: DATE_MESSAGE, abort: true })
   .regex(/^[12]/, DATE_MESSAGE);
+
+export const localTimeSchema = z.object({
+  date: dateSchema,
+  time: z.iso.time('Enter a time such as 08:30.'),
+});

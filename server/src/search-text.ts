@@ -1,3 +1,5 @@
+import { type RawBuilder, sql } from 'kysely';
+
 /** Lower case with no accents, so that "nguyen duc" finds "Nguyễn Đức". */
 export function toSearchText(...parts: (string | null)[]): string {
   return parts
@@ -12,9 +14,11 @@ export function toSearchText(...parts: (string | null)[]): string {
     .trim();
 }
 
-/** One LIKE pattern for each word of `query`, with wildcards escaped. */
-export function toSearchPatterns(query: string): string[] {
-  return toSearchText(query)
+/** A condition on `people`: the search text contains every word of `query`. */
+export function matchesSearch(query: string | undefined): RawBuilder<boolean> {
+  if (!query) return sql`true`;
+  const patterns = toSearchText(query)
     .split(/[ ()]+/)
     .map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  return sql`people.search_text like all (${patterns})`;
 }

@@ -1,5 +1,6 @@
 import type { AttendanceReply, AttendanceRequest } from '@lintel/contract';
 import { type Context, runInTransaction } from '../context';
+import { insertIfAbsent } from '../database/insert-if-absent';
 import { acquireTimelineLock } from '../database/locks';
 import type { Database } from '../database/schema';
 import { RefusalError } from '../errors';
@@ -48,12 +49,7 @@ async function insertCapture(
     personId,
     occurredAt: capture.capturedAt,
   };
-  const { numInsertedOrUpdatedRows } = await database
-    .insertInto('events')
-    .values(event)
-    .onConflict(conflict => conflict.doNothing())
-    .executeTakeFirst();
-  if (!numInsertedOrUpdatedRows) return false;
+  if (!(await insertIfAbsent(database, 'events', event))) return false;
   await database
     .insertInto('eventFaces')
     .values({ eventId: event.id, image: face, embedding: encodeEmbedding(embedding) })

@@ -5,7 +5,7 @@ const HOUR_MS = 3_600_000;
 const DAY_BOUNDARY_HOUR = 4;
 const MAX_OVERNIGHT_SHIFT_MS = 13 * HOUR_MS;
 export const MAX_SHIFT_MS = 16 * HOUR_MS;
-const MAX_MANUAL_ENTRY_SHIFT_MS = 24 * HOUR_MS;
+export const MAX_MANUAL_ENTRY_SHIFT_MS = 24 * HOUR_MS;
 
 export interface TimelinePolicy {
   timeZone: string;

@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Context } from '../context';
-import type { Database } from '../database/schema';
+import type { Database, Tables } from '../database/schema';
 import { updateOvernightReview } from '../review/review-items';
 import { type Resolution, type ResolvedEvent, resolveTimeline } from './resolve-timeline';
 
@@ -11,18 +11,25 @@ const RESOLUTION_COLUMNS = [
   'endsOvernightShift',
 ] as const satisfies (keyof Resolution)[];
 
+export function selectTimeline(
+  database: Database,
+  personId: string,
+): SelectQueryBuilder<Tables, 'events', ResolvedEvent> {
+  return database
+    .selectFrom('events')
+    .select(['id', 'occurredAt', 'direction', 'isSpecial', ...RESOLUTION_COLUMNS])
+    .select(sql<boolean>`kiosk_id is null`.as('isManualEntry'))
+    .select(sql<boolean>`status in ('void', 'declined')`.as('isExcluded'))
+    .where('personId', '=', personId);
+}
+
 /** The person's events from `changedAt` on, and the last counted one before it. */
 function loadTimeline(
   database: Database,
   personId: string,
   changedAt: Date,
 ): Promise<ResolvedEvent[]> {
-  const events = database
-    .selectFrom('events')
-    .select(['id', 'occurredAt', 'direction', 'isSpecial', ...RESOLUTION_COLUMNS])
-    .select(sql<boolean>`kiosk_id is null`.as('isManualEntry'))
-    .select(sql<boolean>`status in ('void', 'declined')`.as('isExcluded'))
-    .where('personId', '=', personId);
+  const events = selectTimeline(database, personId);
   const precedingEvent = events
     .where('occurredAt', '<', changedAt)
     .where('status', '=', 'counted')

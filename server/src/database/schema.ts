@@ -7,9 +7,13 @@ import type {
   SubjectType,
 } from '@lintel/contract';
 import type { ColumnType, Generated, GeneratedAlways, Kysely } from 'kysely';
+import type { Flash } from '../office/flash';
 
-export type Decision = 'pending' | 'approved' | 'declined';
-export type EventStatus = 'counted' | 'duplicate' | 'unrecognised' | 'declined' | 'void';
+export const DECISIONS = ['pending', 'approved', 'declined'] as const;
+export const EVENT_STATUSES = ['counted', 'duplicate', 'unrecognised', 'declined', 'void'] as const;
+
+export type Decision = (typeof DECISIONS)[number];
+export type EventStatus = (typeof EVENT_STATUSES)[number];
 export type CorrectionAction = 'assigned' | 'retimed' | 'voided' | 'restored' | 'dismissed';
 export type ChangeAction = 'entered' | CorrectionAction | Decision;
 export type ImportOutcome = 'added' | 'updated' | 'unchanged' | 'refused';
@@ -21,12 +25,6 @@ export type ReviewKind =
   | 'suspect_clock'
   | 'first_overnight_shift'
   | 'guest_matches_employee';
-
-/** A message that the next back-office page shows once. */
-export interface Notice {
-  tone: 'success' | 'warning' | 'danger';
-  text: string;
-}
 
 type OptionalJson<Value> = ColumnType<Value | null, string | undefined, string | null>;
 
@@ -49,7 +47,7 @@ interface UserSessionsTable {
   tokenHash: Buffer;
   email: string;
   expiresAt: Date;
-  notices: OptionalJson<Notice[]>;
+  flash: OptionalJson<Flash>;
 }
 
 /** Employees have a code and a name. Guests have the columns from `company` to `note`. */
@@ -100,6 +98,7 @@ interface ImportsTable {
   fileName: string;
   rowCount: number;
   unusedPhotoNames: string[];
+  isRunning: Generated<boolean>;
   updatedAt: Generated<Date>;
 }
 
@@ -173,7 +172,7 @@ export interface ReviewItemsTable {
   /** The employees whom the capture resembles. */
   candidateIds: Generated<string[]>;
   createdAt: Generated<Date>;
-  resolution: ChangeAction | null;
+  resolution: CorrectionAction | null;
   resolvedBy: string | null;
   resolvedAt: Date | null;
 }

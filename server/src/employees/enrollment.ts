@@ -24,12 +24,13 @@ async function assertFaceIsFree(
   { database, gallery }: Context,
   employeeId: string,
   face: StoredFace,
+  fieldName?: string,
 ): Promise<void> {
   const indexes = await gallery.loadIndexes(database);
   const ownerId = findOtherOwnerId(indexes.employee.findNearest(face.embedding), employeeId);
   if (!ownerId) return;
   const { name, code } = await getEmployee(database, ownerId);
-  throw new RefusalError(`This face is already enrolled as ${name} (${code}).`, 'photos');
+  throw new RefusalError(`This face is already enrolled as ${name} (${code}).`, fieldName);
 }
 
 /** An employee has a template while they are active and have a photo. */
@@ -61,7 +62,7 @@ async function recordConsent(
 async function insertFace(context: Context, employeeId: string, face: Face): Promise<boolean> {
   const ownFaces = await listFaces(context.database, employeeId);
   if (ownFaces.some(({ sourceHash }) => sourceHash.equals(face.sourceHash))) return false;
-  await assertFaceIsFree(context, employeeId, face);
+  await assertFaceIsFree(context, employeeId, face, 'photos');
   const ownEmbeddings = ownFaces.map(({ embedding }) => embedding);
   if (!isSamePerson(face.embedding, ownEmbeddings)) {
     throw new RefusalError("This face does not match the employee's other photos.", 'photos');

@@ -1,5 +1,6 @@
 import type { GuestEditRequest } from '@lintel/contract';
 import { z } from 'zod';
+import { insertIfAbsent } from '../database/insert-if-absent';
 import type { Database } from '../database/schema';
 import { RefusalError } from '../errors';
 import { saveTemplate } from '../gallery/gallery';
@@ -29,17 +30,7 @@ async function getGuestCompany(database: Database, guestId: string): Promise<str
   return guest.company;
 }
 
-/** Returns false when the edit `id` was applied before. */
-async function registerEdit(database: Database, id: string, guestId: string): Promise<boolean> {
-  const { numInsertedOrUpdatedRows } = await database
-    .insertInto('guestEdits')
-    .values({ id, guestId })
-    .onConflict(conflict => conflict.doNothing())
-    .executeTakeFirst();
-  return Boolean(numInsertedOrUpdatedRows);
-}
-
-/** A blank or omitted field keeps its value. */
+/** A blank or omitted field keeps its value. An edit whose `id` was applied before is ignored. */
 export function editGuest(
   database: Database,
   guestId: string,
@@ -48,7 +39,7 @@ export function editGuest(
   return database.transaction().execute(async transaction => {
     const company = await getGuestCompany(transaction, guestId);
     if (eventId) await assertEventExists(transaction, eventId);
-    if (id && !(await registerEdit(transaction, id, guestId))) return;
+    if (id && !(await insertIfAbsent(transaction, 'guestEdits', { id, guestId }))) return;
     await transaction
       .updateTable('people')
       .set({

@@ -5,6 +5,7 @@ import fastify, { type FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import { registerKioskApi } from '../api/kiosk-api';
 import type { Context } from '../context';
+import { registerBackOffice } from '../office/back-office';
 import type { Settings } from '../settings';
 import { registerOpenApi } from './openapi';
 import { registerWebKiosk } from './web-kiosk';
@@ -53,6 +54,7 @@ export async function createApp(context: Context): Promise<FastifyInstance> {
   );
   await registerOpenApi(app);
   await app.register(registerKioskApi, context);
+  await app.register(scope => registerBackOffice(scope, context), { prefix: '/office' });
   await app.register(registerWebKiosk);
   return app;
 }

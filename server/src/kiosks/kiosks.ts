@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Selectable } from 'kysely';
 import { z } from 'zod';
+import { insertIfAbsent } from '../database/insert-if-absent';
 import type { Database, KiosksTable } from '../database/schema';
 import { nameSchema } from '../fields';
 import { hashCameraCode } from './camera-code';
@@ -21,12 +22,7 @@ export async function createKiosk(
   kiosk: z.infer<typeof newKioskSchema>,
   cameraCode: string,
 ): Promise<boolean> {
-  const { numInsertedOrUpdatedRows } = await database
-    .insertInto('kiosks')
-    .values({ ...kiosk, codeHash: hashCameraCode(cameraCode) })
-    .onConflict(conflict => conflict.doNothing())
-    .executeTakeFirst();
-  return Boolean(numInsertedOrUpdatedRows);
+  return insertIfAbsent(database, 'kiosks', { ...kiosk, codeHash: hashCameraCode(cameraCode) });
 }
 
 export function findKiosk(database: Database, cameraCode: string): Promise<Kiosk | undefined> {

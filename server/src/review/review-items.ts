@@ -1,18 +1,17 @@
 import type { ReportRequest } from '@lintel/contract';
 import type { Insertable } from 'kysely';
-import type { Database, ReviewItemsTable } from '../database/schema';
+import type { CorrectionRequest } from '../corrections/corrections';
+import { insertIfAbsent } from '../database/insert-if-absent';
+import type { CorrectionAction, Database, ReviewItemsTable } from '../database/schema';
 import { RefusalError } from '../errors';
+import { isSettledBy } from './review-rules';
 
 /** An item that is already listed, open or resolved, is left as it is. */
 export async function addReviewItem(
   database: Database,
   item: Insertable<ReviewItemsTable>,
 ): Promise<void> {
-  await database
-    .insertInto('reviewItems')
-    .values(item)
-    .onConflict(conflict => conflict.doNothing())
-    .execute();
+  await insertIfAbsent(database, 'reviewItems', item);
 }
 
 export async function assertEventExists(database: Database, eventId: string): Promise<void> {
@@ -28,6 +27,31 @@ export async function recordReport(database: Database, report: ReportRequest): P
   const { id, eventId, type, note } = report;
   await assertEventExists(database, eventId);
   await addReviewItem(database, { id, eventId, kind: type, note });
+}
+
+/** Closes the event's open items that the correction `action` answers. */
+export async function resolveReviewItems(
+  database: Database,
+  { id, reviewItemId, userEmail }: CorrectionRequest,
+  action: CorrectionAction,
+): Promise<void> {
+  const items = await database
+    .selectFrom('reviewItems')
+    .select(['id', 'kind'])
+    .where('eventId', '=', id)
+    .where('resolvedAt', 'is', null)
+    .execute();
+  const itemIds = items
+    .filter(item =>
+      action === 'dismissed' ? item.id === reviewItemId : isSettledBy(item.kind, action),
+    )
+    .map(item => item.id);
+  if (itemIds.length === 0) return;
+  await database
+    .updateTable('reviewItems')
+    .set({ resolution: action, resolvedBy: userEmail, resolvedAt: new Date() })
+    .where('id', 'in', itemIds)
+    .execute();
 }
 
 /** Lists an employee's earliest overnight shift, and withdraws an open item for any other. */

@@ -1,5 +1,5 @@
 import type { SubjectType } from '@lintel/contract';
-import type { ReviewKind } from '../database/schema';
+import type { CorrectionAction, ReviewKind } from '../database/schema';
 
 export const MAX_CLOCK_SKEW_MS = 5 * 60_000;
 /** A capture older than this is taken to come from a clock that was reset. */
@@ -68,4 +68,13 @@ export function listFindings(capture: Capture, employeeIds: string[]): Finding[]
   const kind = findIdentityProblem(capture, employeeIds);
   const findings: Finding[] = kind ? [{ kind, candidateIds: employeeIds }] : [];
   return hasSuspectClock(capture) ? [...findings, { kind: 'suspect_clock' }] : findings;
+}
+
+/** Whether an item asks when the event happened. Every other item asks whose face it is. */
+export function isAboutTime(kind: ReviewKind): boolean {
+  return kind === 'suspect_clock' || kind === 'first_overnight_shift';
+}
+
+export function isSettledBy(kind: ReviewKind, action: CorrectionAction): boolean {
+  return action === 'voided' || action === (isAboutTime(kind) ? 'retimed' : 'assigned');
 }

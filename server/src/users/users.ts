@@ -1,5 +1,6 @@
 import argon2 from 'argon2';
 import { z } from 'zod';
+import { insertIfAbsent } from '../database/insert-if-absent';
 import type { Database } from '../database/schema';
 import { RefusalError } from '../errors';
 
@@ -33,12 +34,7 @@ export async function addUser(
   database: Database,
   { email, password }: Credentials,
 ): Promise<boolean> {
-  const { numInsertedOrUpdatedRows } = await database
-    .insertInto('users')
-    .values({ email, passwordHash: await argon2.hash(password) })
-    .onConflict(conflict => conflict.doNothing())
-    .executeTakeFirst();
-  return Boolean(numInsertedOrUpdatedRows);
+  return insertIfAbsent(database, 'users', { email, passwordHash: await argon2.hash(password) });
 }
 
 function createUnknownUserError(email: string): Error {

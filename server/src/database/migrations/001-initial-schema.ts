@@ -20,7 +20,8 @@ const ACCESS_TABLES = sql`
     token_hash bytea primary key,
     email text not null references users on delete cascade,
     expires_at timestamptz not null,
-    notices jsonb
+    -- Not jsonb, which refuses the NUL character that a refused form may hold.
+    flash json
   );
 `;
 
@@ -74,6 +75,7 @@ const PEOPLE_TABLES = sql`
     file_name text not null,
     row_count integer not null,
     unused_photo_names text[] not null,
+    is_running boolean not null default true,
     updated_at timestamptz not null default now()
   );
 

@@ -1,0 +1,18 @@
+import { type RawBuilder, sql } from 'kysely';
+import type { TimeRange } from '../local-time';
+
+/** The first enrolled photo of the row of `people`. */
+export const PHOTO_ID = sql<string | null>`(
+  select id from enrollment_photos where person_id = people.id order by created_at limit 1
+)`;
+
+/** A condition on a timestamp column. */
+export function isInRange(column: string, { start, end }: TimeRange): RawBuilder<boolean> {
+  const time = sql.ref(column);
+  return sql`(${time} >= ${start ?? '-infinity'} and ${time} < ${end ?? 'infinity'})`;
+}
+
+/** Unlike IN, this accepts an empty list. */
+export function isOneOf(column: string, values: string[]): RawBuilder<boolean> {
+  return sql`${sql.ref(column)} = any (${values})`;
+}

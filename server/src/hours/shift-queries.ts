@@ -1,0 +1,75 @@
+import { type NotNull, type SelectQueryBuilder, sql } from 'kysely';
+import type { Context } from '../context';
+import { isInRange, isOneOf } from '../database/expressions';
+import { type Paged, fetchPage } from '../database/pagination';
+import type { Tables } from '../database/schema';
+import { type EmployeeSummary, searchEmployees } from '../employees/employee-search';
+import { type DateRange, toTimeRange } from '../local-time';
+import type { ListQuery } from '../office/urls';
+import { matchesSearch } from '../search-text';
+import { type DailyHours, type Shift, computeDailyHours, getShiftState } from './daily-hours';
+
+const CHECK_OUTS = sql`
+  from events as check_out
+  where check_out.shift_id = events.id and check_out.resolved_direction = 'out'
+`;
+
+export interface Timesheet {
+  employees: Paged<EmployeeSummary>;
+  days: DailyHours[];
+}
+
+/** Employees' shifts that start in `range`, oldest first. */
+export function selectShifts(
+  { database, settings }: Context,
+  range: DateRange,
+): SelectQueryBuilder<Tables, 'events' | 'people', Shift> {
+  return database
+    .selectFrom('events')
+    .innerJoin('people', 'people.id', 'events.personId')
+    .select(['events.id', 'people.id as personId', 'code', 'name', 'occurredAt as startedAt'])
+    .select(sql<boolean>`resolved_direction = 'in'`.as('hasCheckIn'))
+    .select(sql<Date | null>`(select min(check_out.occurred_at) ${CHECK_OUTS})`.as('checkedOutAt'))
+    .whereRef('events.shiftId', '=', 'events.id')
+    .where('people.subjectType', '=', 'employee')
+    .where(isInRange('occurredAt', toTimeRange(range, settings.timeZone)))
+    .orderBy('occurredAt')
+    .$narrowType<{ code: NotNull; name: NotNull }>();
+}
+
+/** Shifts that lack a check-in or a check-out, oldest first. */
+export async function listIncompleteShifts(
+  context: Context,
+  filter: DateRange & { search?: string },
+): Promise<Shift[]> {
+  const shifts = selectShifts(context, filter).where(matchesSearch(filter.search));
+  const candidates = await Promise.all([
+    shifts.where('resolvedDirection', '=', 'out').execute(),
+    shifts.where(sql<boolean>`not exists (select ${CHECK_OUTS})`).execute(),
+  ]);
+  const now = new Date();
+  return candidates
+    .flat()
+    .filter(shift => getShiftState(shift, now, context.settings.timeZone) !== 'still_in')
+    .sort((first, second) => first.startedAt.getTime() - second.startedAt.getTime());
+}
+
+/** Lists active employees, and inactive ones who have an event in `week`. */
+export async function loadTimesheet(
+  context: Context,
+  week: DateRange,
+  { search, page }: ListQuery,
+): Promise<Timesheet> {
+  const isInWeek = isInRange('occurredAt', toTimeRange(week, context.settings.timeZone));
+  const employees = await fetchPage(
+    searchEmployees(context.database, search).where(
+      sql<boolean>`(is_active or exists (select from events where person_id = people.id and ${isInWeek}))`,
+    ),
+    page,
+  );
+  const employeeIds = employees.rows.map(employee => employee.id);
+  const shifts = await selectShifts(context, week)
+    .where(isOneOf('personId', employeeIds))
+    .execute();
+  return { employees, days: computeDailyHours(shifts, new Date(), context.settings.timeZone) };
+}
