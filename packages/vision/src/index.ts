@@ -11,11 +11,7 @@ export {
   normalizeEmbedding,
 } from './recognition/embedding';
 export { computeMatchScore, MAX_GALLERY_SIZE } from './recognition/match-score';
-export {
-  analyzePhoto,
-  analyzePhotoFace,
-  findPhotoFaces,
-  type PhotoAnalysis,
-} from './recognition/photo';
+export { analyzePhoto, type PhotoAnalysis } from './recognition/photo';
 export { analyzeFrame } from './pipeline/analyze-frame';
 export { createPipelineState, type PipelineState } from './pipeline/state';
+export { type ErrorRates, getErrorRates } from './recognition/error-rates';

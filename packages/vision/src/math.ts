@@ -8,6 +8,11 @@ export function clamp(value: number, minimum: number, maximum: number): number {
   return Math.max(minimum, Math.min(maximum, value));
 }
 
+export function computeMean(values: number[]): number {
+  'worklet';
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
+
 export function computeSigmoid(logit: number): number {
   'worklet';
   return 1 / (1 + Math.exp(-logit));

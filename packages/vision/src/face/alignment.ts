@@ -1,4 +1,5 @@
 import type { Point } from '../geometry';
+import { computeMean } from '../math';
 import { type ImageSource, type Region, sampleInput } from '../models/sampling';
 import { MODEL_SPECS } from '../models/specs';
 import type { Landmarks } from './mesh';
@@ -14,10 +15,7 @@ const REFERENCE_POINTS: Point[] = [
 
 function computeCentroid(points: Point[]): Point {
   'worklet';
-  return {
-    x: points.reduce((sum, { x }) => sum + x, 0) / points.length,
-    y: points.reduce((sum, { y }) => sum + y, 0) / points.length,
-  };
+  return { x: computeMean(points.map(({ x }) => x)), y: computeMean(points.map(({ y }) => y)) };
 }
 
 /** The least-squares similarity transform from REFERENCE_POINTS to `points`. */

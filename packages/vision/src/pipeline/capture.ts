@@ -100,7 +100,7 @@ function startCheck(
     embedding,
     requiredTurnCount: getRequiredTurnCount(state.suspicion, embedding, state.nowMs),
     passedTurnCount: 0,
-    logits: [],
+    samples: [],
     challenge: null,
   };
 }

@@ -6,10 +6,10 @@ import {
   MIN_FACE_PRESENCE,
 } from '../face/mesh';
 import { estimateHeadPose, type HeadPose } from '../face/pose';
-import { findQualityDefect } from '../face/quality';
+import { findQualityDefect, measureLuma } from '../face/quality';
 import type { Rectangle } from '../image';
 import type { InferenceTask } from '../inference';
-import type { ImageSource } from '../models/sampling';
+import type { ImageSource, Region } from '../models/sampling';
 import { computeEmbedding } from '../recognition/embedding';
 import { evaluateCaptureGate, isFrontal } from './gate';
 import type { Guidance } from './protocol';
@@ -22,11 +22,23 @@ export interface Observation {
   /** False when the mesh found no face at the detection; `pose` then has no meaning. */
   hasMesh: boolean;
   pose: HeadPose;
+  contrast: number;
   guidance: Guidance | null;
   /** Whether pose and quality allow a reliable embedding, wherever in the preview the face is. */
   isIdentifiable: boolean;
   alignedFace: Float32Array;
   embedding: number[] | null;
+}
+
+/** Each mesh sets the region of the next; whole pixels let that loop settle on a still face. */
+function quantizeRegion({ centerX, centerY, side, rotationRadians }: Region): Region {
+  'worklet';
+  return {
+    centerX: Math.round(centerX),
+    centerY: Math.round(centerY),
+    side: Math.round(side),
+    rotationRadians: Math.round(100 * rotationRadians) / 100,
+  };
 }
 
 export function* observeFace(
@@ -38,16 +50,19 @@ export function* observeFace(
   const { detection, meshRegion } = track;
   const mesh = yield* estimateMesh(source, meshRegion ?? getDetectionRegion(detection));
   const hasMesh = mesh.presence >= MIN_FACE_PRESENCE;
-  track.meshRegion = hasMesh ? getLandmarkRegion(mesh.landmarks) : null;
+  track.meshRegion = hasMesh ? quantizeRegion(getLandmarkRegion(mesh.landmarks)) : null;
   const pose = estimateHeadPose(mesh.landmarks);
   const alignedFace = alignFace(source, mesh.landmarks);
-  const defect = findQualityDefect(detection, mesh, alignedFace);
+  const luma = measureLuma(alignedFace);
+  const defect = findQualityDefect(detection, mesh, luma);
+  const guidance = evaluateCaptureGate(detection.boundingBox, preview, pose, defect);
   return {
     source,
     track,
     hasMesh,
     pose,
-    guidance: evaluateCaptureGate(detection.boundingBox, preview, pose, defect),
+    contrast: luma.contrast,
+    guidance: guidance ?? (track.isMoving ? 'hold_still' : null),
     // A first mesh, from the detector's region, is too inexact for alignment.
     isIdentifiable: meshRegion !== null && !defect && isFrontal(pose),
     alignedFace,

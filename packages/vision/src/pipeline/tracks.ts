@@ -22,6 +22,7 @@ export interface Track {
   lastSeenAtMs: number;
   /** Consecutive frames in which the face was detected at nearly the same position. */
   stableFrameCount: number;
+  isMoving: boolean;
   /** From the mesh of the previous frame, when the face has stayed there. */
   meshRegion: Region | null;
 }
@@ -45,6 +46,7 @@ function continueTrack(track: Track, detection: Detection, nowMs: number): void 
     track.isVisible &&
     isStableMotion(track.detection.boundingBox, detection.boundingBox, elapsedMs);
   track.stableFrameCount = isStable ? track.stableFrameCount + 1 : 1;
+  track.isMoving = track.isVisible && !isStable;
   if (!isStable) track.meshRegion = null;
   track.detection = detection;
   track.lastSeenAtMs = nowMs;
@@ -96,6 +98,7 @@ export function updateTracks(tracker: Tracker, detections: Detection[], nowMs: n
       isVisible: true,
       lastSeenAtMs: nowMs,
       stableFrameCount: 1,
+      isMoving: false,
       meshRegion: null,
     });
   }

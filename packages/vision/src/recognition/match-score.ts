@@ -1,27 +1,46 @@
 import { interpolateKnots, type Knot } from '../math';
+import { FALSE_MATCH_TAIL } from './calibration.generated';
 
-const SCORE_KNOTS: Knot[] = [
-  [0, 0],
-  [0.41, 0.5],
-  [0.45, 0.7],
-  [0.5, 0.85],
-  [0.54, 0.915],
-  [0.6, 0.95],
-  [0.7, 0.99],
-  [1, 1],
+/** An exponential model of how often two different people exceed a cosine similarity. */
+export interface FalseMatchTail {
+  /** The pairwise false-match rate at `startSimilarity`. */
+  startRate: number;
+  startSimilarity: number;
+  /** The rise in similarity that divides the rate by ten. */
+  similarityPerDecade: number;
+}
+
+/** The scale: the FPIR that each score stands for. */
+const FPIR_BY_SCORE: Knot[] = [
+  [0.5, 5e-2],
+  [0.7, 1.5e-2],
+  [0.85, 3e-3],
+  [0.915, 9e-4],
+  [0.95, 1e-4],
+  [0.99, 5e-6],
 ];
-const REFERENCE_GALLERY_SIZE = 400;
-/** The rise in cosine similarity that divides the pairwise false-match rate by ten. */
-const SIMILARITY_PER_DECADE = 0.06;
-
+/** Smaller galleries are scored like one of this size, so their FPIR is lower. */
+export const REFERENCE_GALLERY_SIZE = 400;
+/** Beyond this the score is still corrected, but too many enrolled people are refused. */
 export const MAX_GALLERY_SIZE = 10_000;
 
-/** Monotone in `cosineSimilarity`, in [0, 1], with the same FPIR at any `gallerySize`. */
+export function computeScoreFromTail(
+  tail: FalseMatchTail,
+  cosineSimilarity: number,
+  gallerySize: number,
+): number {
+  const { startRate, startSimilarity, similarityPerDecade } = tail;
+  const knots = FPIR_BY_SCORE.map(([score, fpir]): Knot => {
+    const decadeCount = Math.log10((startRate * REFERENCE_GALLERY_SIZE) / fpir);
+    return [startSimilarity + similarityPerDecade * decadeCount, score];
+  });
+  // FPIR grows in proportion to the gallery, so ten times the people need one more decade.
+  const galleryDecadeCount = Math.log10(Math.max(1, gallerySize / REFERENCE_GALLERY_SIZE));
+  const similarity = cosineSimilarity - similarityPerDecade * galleryDecadeCount;
+  return interpolateKnots([[0, 0], ...knots, [1, 1]], similarity);
+}
+
+/** Monotone in `cosineSimilarity`, in [0, 1], with the same FPIR as `gallerySize` grows. */
 export function computeMatchScore(cosineSimilarity: number, gallerySize: number): number {
-  const decades = Math.log10(Math.max(1, gallerySize / REFERENCE_GALLERY_SIZE));
-  const knots = SCORE_KNOTS.map(([similarity, score]): Knot => [
-    score > 0 && score < 1 ? similarity + SIMILARITY_PER_DECADE * decades : similarity,
-    score,
-  ]);
-  return interpolateKnots(knots, cosineSimilarity);
+  return computeScoreFromTail(FALSE_MATCH_TAIL, cosineSimilarity, gallerySize);
 }

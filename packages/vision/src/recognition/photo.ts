@@ -8,7 +8,7 @@ import {
   MIN_FACE_PRESENCE,
 } from '../face/mesh';
 import { estimateHeadPose } from '../face/pose';
-import { findQualityDefect } from '../face/quality';
+import { findQualityDefect, measureLuma } from '../face/quality';
 import { computeIntersectionOverUnion, getCenter } from '../geometry';
 import type { Rectangle, RgbaImage } from '../image';
 import type { InferenceTask } from '../inference';
@@ -68,7 +68,7 @@ export function* analyzePhotoFace(image: RgbaImage, face: PhotoFace): InferenceT
   if (
     boundingBox.width < MIN_FACE_WIDTH_PIXELS ||
     Math.max(Math.abs(yaw), Math.abs(pitch)) > MAX_POSE_DEGREES ||
-    findQualityDefect(face, mesh, alignedFace)
+    findQualityDefect(face, mesh, measureLuma(alignedFace))
   ) {
     return { kind: 'refused', reason: 'poor_face' };
   }
