@@ -65,3 +65,26 @@ export async function simulatePrint(image: RgbaImage): Promise<RgbaImage> {
   }
   return composeFrame(image, [{ image: faded, width: 0.88 }], PAPER_COLOR);
 }
+
+/** `image` as a flat picture turned about its vertical axis, seen from 1.2 widths away. */
+export function tiltImage(image: RgbaImage, degrees: number): RgbaImage {
+  const { width, height, bytesPerRow } = image;
+  const pixels = new Uint8Array(image.pixels.length).fill(128);
+  const radians = (degrees * Math.PI) / 180;
+  const distance = 1.2 * width;
+  for (let column = 0; column < width; column++) {
+    const offset = column - width / 2;
+    const planeX =
+      (offset * distance) / (distance * Math.cos(radians) - offset * Math.sin(radians));
+    const depthScale = 1 + (planeX * Math.sin(radians)) / distance;
+    const sourceColumn = Math.round(planeX + width / 2);
+    if (depthScale <= 0 || sourceColumn < 0 || sourceColumn >= width) continue;
+    for (let row = 0; row < height; row++) {
+      const sourceRow = Math.round((row - height / 2) * depthScale + height / 2);
+      if (sourceRow < 0 || sourceRow >= height) continue;
+      const at = sourceRow * bytesPerRow + 4 * sourceColumn;
+      pixels.set(image.pixels.subarray(at, at + 4), row * bytesPerRow + 4 * column);
+    }
+  }
+  return { ...image, pixels };
+}
