@@ -1,6 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
-import { type Context, runInTransaction } from './context';
-import { acquireEditingLock } from './database/locks';
+import { type Context, runWithEditingLock } from './context';
 import { saveTemplate } from './gallery/gallery';
 
 const RETENTION_INTERVAL_MS = 3_600_000;
@@ -30,7 +29,6 @@ async function deleteExpiredCaptures({ database, settings }: Context): Promise<v
 }
 
 async function deleteExpiredGuestTemplates({ database, settings }: Context): Promise<void> {
-  await acquireEditingLock(database);
   const guests = await database
     .selectFrom('templates')
     .select(['personId as id', 'subjectType'])
@@ -52,7 +50,7 @@ async function deleteExpiredGuestTemplates({ database, settings }: Context): Pro
 async function applyRetention(context: Context): Promise<void> {
   const { database } = context;
   await deleteExpiredCaptures(context);
-  await runInTransaction(context, deleteExpiredGuestTemplates);
+  await runWithEditingLock(context, deleteExpiredGuestTemplates);
   await database.deleteFrom('userSessions').where('expiresAt', '<', new Date()).execute();
   await database
     .deleteFrom('imports')

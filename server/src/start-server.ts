@@ -19,7 +19,9 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
     app.log.info({ timeZone: settings.timeZone }, 'server started');
     const stopRetention = scheduleRetention(context, app.log);
     const close = async (): Promise<void> => {
-      await Promise.all([app.close(), stopRetention()]);
+      // A keep-alive connection that was busy when closing began would stay open until its timeout.
+      const timer = setInterval(() => app.server.closeIdleConnections(), 100);
+      await Promise.all([app.close(), stopRetention()]).finally(() => clearInterval(timer));
       await closeContext(context);
     };
     return { url, context, close };

@@ -19,7 +19,7 @@ export function registerKioskRoutes(instance: FastifyInstance, context: Context)
   const app = instance.withTypeProvider<ZodTypeProvider>();
   const { database, gallery } = context;
 
-  app.get('/ping', { schema: PING_SCHEMA }, () => ({
+  app.get('/ping', { schema: PING_SCHEMA, logLevel: 'warn' }, () => ({
     serverTime: new Date().toISOString(),
     capabilities: [MATCH_CAPABILITY, SCORE_SCALE_CAPABILITY],
   }));

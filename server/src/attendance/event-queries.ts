@@ -59,6 +59,16 @@ export function getEvent(database: Database, id: string): Promise<EventRecord> {
   return selectEvents(database).where('events.id', '=', id).executeTakeFirstOrThrow();
 }
 
+/** Null for a guest whose details nobody has entered. */
+export async function getStoredName(database: Database, personId: string): Promise<string | null> {
+  const { name } = await database
+    .selectFrom('people')
+    .select('name')
+    .where('id', '=', personId)
+    .executeTakeFirstOrThrow();
+  return name;
+}
+
 export function searchEvents(
   { database, settings }: Context,
   filter: ListQuery,

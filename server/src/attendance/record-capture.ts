@@ -7,6 +7,7 @@ import { RefusalError } from '../errors';
 import { encodeEmbedding } from '../gallery/embedding-codec';
 import { addReviewItem } from '../review/review-items';
 import { type CaptureTimes, listFindings } from '../review/review-rules';
+import { getStoredName } from './event-queries';
 import { type Identification, identifyEmployee, identifyGuest } from './identify-subject';
 import { updateTimeline } from './update-timeline';
 
@@ -69,14 +70,9 @@ async function addToTimeline(
 ): Promise<Partial<AttendanceReply>> {
   const events = await updateTimeline(context, personId, capture.capturedAt);
   const event = events.find(({ id }) => id === capture.id);
-  const person = await context.database
-    .selectFrom('people')
-    .select('name')
-    .where('id', '=', personId)
-    .executeTakeFirstOrThrow();
   return {
     matchedPersonId: isNewGuest ? null : personId,
-    matchedName: person.name,
+    matchedName: await getStoredName(context.database, personId),
     resolvedDirection: event?.resolvedDirection,
     isDuplicate: event?.isDuplicate,
     ...(capture.subjectType === 'guest' && { guestId: personId, isNewGuest }),

@@ -16,7 +16,7 @@ import { commentSchema, dateSchema, localTimeSchema } from '../fields';
 import { parsePastLocalTime, toLocalDate } from '../local-time';
 import { type FormOutcome, type OfficeRouter, reportSuccess } from '../office/office-router';
 import { listQuerySchema, optionalIdSchema } from '../office/urls';
-import { listEvents, listOpenCheckIns } from './event-queries';
+import { getStoredName, listEvents, listOpenCheckIns } from './event-queries';
 import { getPersonEventsUrl } from './event-urls';
 import { EventsPage } from './pages/EventsPage';
 import { ManualEntryPage } from './pages/ManualEntryPage';
@@ -56,7 +56,14 @@ async function loadEventsPage(context: Context, request: FastifyRequest): Promis
   const filter = eventsQuerySchema.parse(
     query.personId ? query : { from: today, to: today, ...query },
   );
-  return <EventsPage events={await listEvents(context, filter)} filter={filter} />;
+  const personName = filter.personId && (await getStoredName(context.database, filter.personId));
+  return (
+    <EventsPage
+      events={await listEvents(context, filter)}
+      filter={filter}
+      personName={personName}
+    />
+  );
 }
 
 async function loadManualEntryPage(

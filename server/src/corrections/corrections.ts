@@ -47,6 +47,13 @@ async function releaseFace(context: Context, event: EventRecord): Promise<void> 
   else await withdrawCapture(context, event.personId, event.id);
 }
 
+/** A decision was about the event's previous owner, so it does not carry over to the next. */
+async function reopenDecision(context: Context, eventId: string, userEmail: string): Promise<void> {
+  const event = await getEvent(context.database, eventId);
+  if (!event.decision || event.decision === 'pending') return;
+  await applyChange(context, event, { action: 'pending', decision: 'pending' }, { userEmail });
+}
+
 export function correctEvent(
   context: Context,
   request: CorrectionRequest,
@@ -58,6 +65,7 @@ export function correctEvent(
     await applyChange(transaction, event, correction, request);
     const changesOwner = correction.action === 'assigned' && correction.personId !== event.personId;
     if (changesOwner || correction.action === 'voided') await releaseFace(transaction, event);
+    if (changesOwner) await reopenDecision(transaction, event.id, request.userEmail);
   });
 }
 

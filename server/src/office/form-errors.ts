@@ -18,7 +18,7 @@ export function describeRefusedForm(error: unknown, action: string, values: unkn
   else if (error instanceof RefusalError) errors = { [String(error.fieldName)]: error.message };
   else throw error;
   return {
-    notices: [{ tone: 'danger', text: 'That did not work. Check the marked field.' }],
+    notices: [{ tone: 'danger', text: `That did not work. ${Object.values(errors).join(' ')}` }],
     form: { ...form, errors },
   };
 }

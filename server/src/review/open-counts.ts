@@ -8,12 +8,18 @@ export interface OpenCounts {
   reviewCount: number;
 }
 
-/** An event with a suspect time may belong to any period, so it counts whatever `range` is. */
+/**
+ * Counts the items of events in `range` and of shifts that start in it. An event with a suspect time
+ * may belong to any period, so it always counts.
+ */
 export async function countOpenItems(
   database: Database,
   range: TimeRange = {},
 ): Promise<OpenCounts> {
-  const isInPeriod = isInRange('occurredAt', range);
+  const isInPeriod = sql`(
+    ${isInRange('events.occurredAt', range)}
+    or (select ${isInRange('shift.occurredAt', range)} from events as shift where id = events.shift_id)
+  )`;
   const { rows } = await sql<OpenCounts>`
     select
       (

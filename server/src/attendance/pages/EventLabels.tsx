@@ -2,7 +2,7 @@ import { type ResolvedDirection, formatScore } from '@lintel/contract';
 import {
   Ban,
   Check,
-  CircleHelp,
+  ContactRound,
   Copy,
   Hourglass,
   LogIn,
@@ -19,7 +19,6 @@ import type { EventRecord } from '../event-queries';
 
 const STATUS_BADGES: Partial<Record<EventStatus, BadgeProps>> = {
   duplicate: { label: 'Duplicate', icon: Copy },
-  unrecognised: { label: 'Not counted', icon: CircleHelp },
   void: { label: 'Void', icon: Ban, tone: 'danger' },
 };
 
@@ -35,8 +34,12 @@ export function getPersonName({ personId, personName }: EventRecord): string {
   return personName ?? (personId ? UNNAMED_GUEST_LABEL : 'Not recognised');
 }
 
-export function getPersonDetail({ personType, personCode }: EventRecord): string | null {
-  return personType === 'guest' ? 'Guest' : personCode;
+export function getPersonDetail({
+  personType,
+  personName,
+  personCode,
+}: EventRecord): string | null {
+  return personType === 'guest' && personName ? 'Guest' : personCode;
 }
 
 export function PersonHeading({ event }: { event: EventRecord }): ReactNode {
@@ -78,6 +81,9 @@ export function EventBadges({ event }: { event: EventRecord }): ReactNode {
       )}
       {decision && status !== 'void' && <Badge {...DECISION_BADGES[decision]} />}
       {!kioskId && <Badge label="Manual entry" icon={PenLine} />}
+      {event.reply?.isNewGuest && event.personType === 'guest' && (
+        <Badge label="First visit" icon={ContactRound} />
+      )}
       {statusBadge && <Badge {...statusBadge} />}
     </>
   );

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import type { EmployeeSummary } from '../../employees/employee-search';
-import { DIRECTION_LABELS } from '../../labels';
 import { Picture } from '../../office/components/Picture';
 import { Time } from '../../office/components/Time';
 import { getCaptureUrl, getPhotoUrl } from '../../photos/picture-urls';
 import type { EventRecord } from '../event-queries';
-import { ScoreLabel } from './EventLabels';
+import { DirectionLabel, ScoreLabel } from './EventLabels';
 
 function Figure({ url, alt, caption }: { url?: string; alt: string; caption: string }): ReactNode {
   return (
@@ -22,7 +21,7 @@ interface FaceComparisonProps {
 }
 
 /** The capture beside the enrolled photo of its owner, or of each employee whom it resembles. */
-export function FaceComparison({ event, candidates = [] }: FaceComparisonProps): ReactNode {
+function FaceComparison({ event, candidates = [] }: FaceComparisonProps): ReactNode {
   const { pictureId, photoId } = event;
   return (
     <div className="comparison">
@@ -52,28 +51,31 @@ export function FaceComparison({ event, candidates = [] }: FaceComparisonProps):
   );
 }
 
+/** The pictures, time, kiosk, score and note of an event. `children` follow the score. */
 export function EventSummary({
-  event,
   children,
-}: {
-  event: EventRecord;
-  children?: ReactNode;
-}): ReactNode {
+  ...props
+}: FaceComparisonProps & { children?: ReactNode }): ReactNode {
+  const { event } = props;
   return (
-    <div className="stack">
-      <div>
-        <p className="event-time">
-          {event.resolvedDirection && `${DIRECTION_LABELS[event.resolvedDirection]}, `}
-          <Time value={event.occurredAt} format="full" />
-        </p>
-        {event.kioskName && (
-          <p className="caption">
-            {event.kioskName} · Score <ScoreLabel event={event} />
+    <div className="event-summary">
+      <FaceComparison {...props} />
+      <div className="stack">
+        <div>
+          <DirectionLabel direction={event.resolvedDirection} />
+          <p className="event-time">
+            <Time value={event.occurredAt} format="full" />
           </p>
-        )}
+          <p className="caption">{event.kioskName}</p>
+          {event.kioskName && (
+            <p className="caption">
+              Score <ScoreLabel event={event} />
+            </p>
+          )}
+        </div>
+        {children}
       </div>
       {event.specialNote && <blockquote className="special">{event.specialNote}</blockquote>}
-      {children}
     </div>
   );
 }

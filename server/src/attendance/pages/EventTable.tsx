@@ -45,7 +45,11 @@ function EventRow({ event }: { event: EventRecord }): ReactNode {
 
 export function EventTable({ events }: { events: EventRecord[] }): ReactNode {
   return (
-    <Table label="Events" headings={['Person', 'Time', 'Event', 'Score', 'Remarks']}>
+    <Table
+      label="Events"
+      className="event-table"
+      headings={['Person', 'Time', 'Event', 'Score', 'Remarks']}
+    >
       {events.map(event => (
         <EventRow key={event.id} event={event} />
       ))}

@@ -11,6 +11,7 @@ import { buildUrl } from '../../office/urls';
 import type { EventFilter, EventRecord } from '../event-queries';
 import { MANUAL_ENTRY_URL } from '../event-urls';
 import { AttendancePage } from './AttendancePage';
+import { UNNAMED_GUEST_LABEL } from './EventLabels';
 import { EventTable } from './EventTable';
 
 const STATUS_OPTIONS: Record<EventStatus | '', string> = {
@@ -28,26 +29,35 @@ const EMPTY_STATE = {
   text: 'Nothing was recorded that matches. Try other dates or another name.',
 };
 
-export function EventsPage({
-  events,
-  filter,
-}: {
+interface EventsPageProps {
   events: Paged<EventRecord>;
   filter: EventFilter;
-}): ReactNode {
+  personName?: string | null;
+}
+
+export function EventsPage({ events, filter, personName }: EventsPageProps): ReactNode {
   const { url } = usePage();
   const { personId } = filter;
   return (
     <AttendancePage manualEntryUrl={buildUrl(MANUAL_ENTRY_URL, { personId, date: filter.from })}>
+      {personId && (
+        <div className="row">
+          <h2>{personName ?? UNNAMED_GUEST_LABEL}</h2>
+          <LinkButton
+            href={buildUrl(url, { personId: undefined, page: undefined })}
+            variant="quiet"
+            icon={X}
+          >
+            Show everyone
+          </LinkButton>
+        </div>
+      )}
       <FilterForm values={filter}>
         {personId ? (
-          <LinkButton href={buildUrl(url, { personId: undefined, page: undefined })} icon={X}>
-            One person
-          </LinkButton>
+          <input type="hidden" name="personId" value={personId} />
         ) : (
           <PersonSearchField />
         )}
-        {personId && <input type="hidden" name="personId" value={personId} />}
         <SelectField name="status" label="Status" options={STATUS_OPTIONS} />
         <DateRangeFields />
       </FilterForm>

@@ -1,4 +1,5 @@
 import { Ban, Copy } from 'lucide-react';
+import { Duration } from 'luxon';
 import type { ReactNode } from 'react';
 import { formatCount } from '../../labels';
 import { Time } from '../../office/components/Time';
@@ -19,6 +20,19 @@ function ResolutionLabel({ isExcluded, isDuplicate, resolvedDirection }: Resolve
   );
 }
 
+function describeShift({ shiftId }: EventRecord, shiftEvents: ResolvedEvent[]): string {
+  const [checkIn, checkOut] = ['in', 'out'].map(direction =>
+    shiftEvents.find(other => other.shiftId === shiftId && other.resolvedDirection === direction),
+  );
+  if (shiftId && checkIn && checkOut) {
+    const minutes = Math.round(
+      (checkOut.occurredAt.getTime() - checkIn.occurredAt.getTime()) / 60_000,
+    );
+    return `Shift of ${Duration.fromObject({ minutes }).toFormat("h 'h' m 'min'")}`;
+  }
+  return shiftEvents.length > 1 ? 'Their events that day' : 'Their only event that day';
+}
+
 interface ShiftPanelProps {
   event: EventRecord;
   shiftEvents: ResolvedEvent[];
@@ -34,9 +48,7 @@ export function ShiftPanel({ event, shiftEvents, children }: ShiftPanelProps): R
   const hiddenCount = shiftEvents.length - shownEvents.length;
   return (
     <div className={`shift ${event.isSpecial ? 'special' : 'neutral'}`}>
-      <h3>
-        {shiftEvents.length > 1 ? 'Their events of this shift' : 'Their only event of this shift'}
-      </h3>
+      <h3>{describeShift(event, shiftEvents)}</h3>
       <ol aria-label="Shift">
         {shownEvents.map(shiftEvent => (
           <li key={shiftEvent.id}>

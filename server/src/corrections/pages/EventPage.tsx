@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { EventRecord } from '../../attendance/event-queries';
 import { EVENTS_URL } from '../../attendance/event-urls';
 import { EventBadges, getPersonName } from '../../attendance/pages/EventLabels';
-import { EventSummary, FaceComparison } from '../../attendance/pages/EventSummary';
+import { EventSummary } from '../../attendance/pages/EventSummary';
 import { ShiftPanel } from '../../attendance/pages/ShiftPanel';
 import { toLocalDate, toLocalTime } from '../../local-time';
 import { Button } from '../../office/components/Button';
@@ -86,7 +86,6 @@ export function EventPage({ event, shiftEvents, changes }: EventDetails): ReactN
       <section className="card case" aria-label="Event">
         <h2 className="visually-hidden">Event</h2>
         <div className="case-body">
-          <FaceComparison event={event} />
           <EventSummary event={event} />
           <ShiftPanel event={event} shiftEvents={shiftEvents} />
         </div>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { EventRecord } from '../../attendance/event-queries';
-import { EventSummary, FaceComparison } from '../../attendance/pages/EventSummary';
+import { EventSummary } from '../../attendance/pages/EventSummary';
 import { eventVersionSchema } from '../../corrections/event-version';
 import { Button } from '../../office/components/Button';
 import { Page } from '../../office/components/Page';
@@ -17,7 +17,6 @@ function CapturePreview({ event }: { event: EventRecord }): ReactNode {
   return (
     <div className="case-body">
       <input type="hidden" name="capture" value={eventVersionSchema.encode(event)} />
-      <FaceComparison event={event} />
       <EventSummary event={event}>
         <p className="secondary">This capture becomes their photo and their first event.</p>
       </EventSummary>

@@ -15,9 +15,9 @@ import type { OpenCounts } from '../../review/open-counts';
 import type { CsvFormatName } from '../csv';
 
 const FORMAT_LABELS: Record<CsvFormatName, string> = {
-  spreadsheet: 'Spreadsheet with decimal points (7.50)',
-  'spreadsheet-semicolon': 'Spreadsheet with decimal commas (7,50)',
-  plain: 'Plain CSV for payroll software',
+  spreadsheet: 'Spreadsheet, 7.50 hours',
+  'spreadsheet-semicolon': 'Spreadsheet, 7,50 hours',
+  plain: 'Payroll software (plain CSV)',
 };
 
 type Readiness = DateRange & OpenCounts & { incompleteShiftCount: number };
@@ -53,7 +53,7 @@ function ReadinessCard({ from, to, ...counts }: Readiness): ReactNode {
       <OpenCount
         count={counts.decisionCount}
         noun="open decision"
-        href={buildUrl('/office/special', { from, to })}
+        href={buildUrl('/office/special', { from })}
       />
       <OpenCount count={counts.reviewCount} noun="open review" href="/office/review" />
       <OpenCount

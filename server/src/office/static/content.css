@@ -183,8 +183,13 @@ td {
   }
 }
 
+.event-table th:first-child {
+  width: 28%;
+}
+
 .timesheet {
   :is(th, td):not(:first-child) {
+    width: 9%;
     padding-inline: 2px;
     text-align: center;
     white-space: nowrap;

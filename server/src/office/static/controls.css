@@ -72,6 +72,21 @@
     font: inherit;
   }
 
+  select {
+    padding-right: 32px;
+    /* An arrow that keeps its distance from the rounded edge. */
+    background:
+      conic-gradient(from -45deg at bottom, currentcolor 90deg, transparent 0) right 14px center /
+        10px 5px no-repeat,
+      var(--input);
+    text-overflow: ellipsis;
+    appearance: none;
+  }
+
+  :placeholder-shown::-webkit-search-cancel-button {
+    display: none;
+  }
+
   ::placeholder {
     color: var(--secondary-text);
   }
@@ -124,7 +139,7 @@
   }
 }
 
-.field-row:has(label:not(.visually-hidden)) > .button {
+.field-row:has(.field > label:not(.visually-hidden)) > .button {
   /* The height of a label and its gap. */
   margin-top: calc(1.5 * 0.9375rem + 6px);
 }

@@ -42,15 +42,24 @@
   }
 }
 
-.case-body {
+.case-body,
+.event-summary {
   display: flex;
   flex-wrap: wrap;
   align-items: start;
-  gap: 16px 24px;
+  gap: 14px 20px;
+}
+
+.event-summary {
+  flex: 1 1 24rem;
 
   > .stack {
-    flex: 1 1 12rem;
-    gap: 12px;
+    flex: 1 1 13rem;
+    gap: 10px;
+  }
+
+  > blockquote {
+    flex-basis: 100%;
   }
 }
 
@@ -136,15 +145,27 @@ blockquote {
 }
 
 .selection-bar {
-  position: sticky;
-  bottom: 12px;
-  padding: 12px 12px 12px 20px;
-  border-color: var(--input-border);
-  box-shadow: 0 6px 28px color-mix(in srgb, var(--scrim) 45%, transparent);
+  margin-block: -10px;
+  padding: 8px 8px 8px 20px;
+  border: 1px solid transparent;
+  border-radius: var(--card-radius);
 
   .checkbox {
     min-width: 8.5rem;
   }
+}
+
+main:has([name='selection']:checked) .selection-bar {
+  position: sticky;
+  top: 8px;
+  z-index: 1;
+  border-color: var(--input-border);
+  background: var(--row);
+  box-shadow: 0 6px 24px color-mix(in srgb, var(--scrim) 35%, transparent);
+}
+
+main:not(:has([name='selection']:checked)) .selection-bar > :not(.checkbox) {
+  display: none;
 }
 
 .assign-options {

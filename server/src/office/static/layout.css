@@ -147,7 +147,6 @@ main {
 .columns {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(100%, 22rem), 1fr));
-  align-items: start;
   gap: 16px;
 }
 

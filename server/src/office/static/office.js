@@ -23,7 +23,6 @@ function enhanceSelection(selectAll) {
     selectAll.checked = count === checkboxes.length;
     selectAll.indeterminate = count > 0 && !selectAll.checked;
     selectAll.nextElementSibling.textContent = count > 0 ? `${count} selected` : 'Select all';
-    for (const button of form.querySelectorAll('button[name]')) button.disabled = count === 0;
   };
   selectAll.addEventListener('change', () => {
     for (const checkbox of checkboxes) checkbox.checked = selectAll.checked;

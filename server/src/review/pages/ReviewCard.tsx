@@ -2,7 +2,7 @@ import { Ban, Clock, Plus } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { MANUAL_ENTRY_URL, getEventUrl } from '../../attendance/event-urls';
 import { EventBadges, PersonHeading, getPersonName } from '../../attendance/pages/EventLabels';
-import { EventSummary, FaceComparison } from '../../attendance/pages/EventSummary';
+import { EventSummary } from '../../attendance/pages/EventSummary';
 import { ShiftPanel } from '../../attendance/pages/ShiftPanel';
 import { ChangeHistory } from '../../corrections/pages/ChangeHistory';
 import { AssignControls, CorrectionForm } from '../../corrections/pages/CorrectionForm';
@@ -79,14 +79,15 @@ export function ReviewCard(reviewCase: ReviewCase): ReactNode {
         <Badge label={label} icon={icon} tone={item.resolvedAt ? 'neutral' : 'warning'} />
       </header>
       <div className="case-body">
-        <FaceComparison event={event} candidates={candidates} />
-        <EventSummary event={event}>
+        <EventSummary event={event} candidates={candidates}>
           {item.note && <blockquote>{item.note}</blockquote>}
           {!item.resolvedAt && <p className="secondary">{advice}</p>}
-          <ChangeHistory changes={changes} />
         </EventSummary>
-        {isAboutTime(item.kind) && <ShiftPanel event={event} shiftEvents={shiftEvents} />}
+        {item.kind === 'first_overnight_shift' && (
+          <ShiftPanel event={event} shiftEvents={shiftEvents} />
+        )}
       </div>
+      <ChangeHistory changes={changes} />
       <footer>
         {item.resolvedAt ? (
           <LinkButton href={getEventUrl(event.id)}>Open event</LinkButton>

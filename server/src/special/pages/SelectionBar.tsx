@@ -11,12 +11,12 @@ import { usePage } from '../../office/page-context';
 const FORM_ID = 'selection-form';
 const FORM_ACTION = '/office/special';
 
-export function CommentField({ label }: { label: string }): ReactNode {
+export function CommentField(): ReactNode {
   return (
     <InputField
       name="comment"
-      label={label}
-      placeholder={`${label} (optional)`}
+      label="Comment"
+      placeholder="Comment (optional)"
       autoComplete="off"
       isLabelHidden
     />
@@ -48,8 +48,9 @@ export function SelectionBar(): ReactNode {
     // Restored check marks could land on other events once the list has changed.
     <Form
       id={FORM_ID}
+      aria-label="Selected events"
       action={FORM_ACTION}
-      className="card field-row selection-bar"
+      className="field-row selection-bar"
       autoComplete="off"
     >
       <ImplicitSubmissionBlocker />
@@ -57,12 +58,12 @@ export function SelectionBar(): ReactNode {
         <input type="checkbox" data-select-all />
         <span aria-live="polite">Select all</span>
       </label>
-      <CommentField label="Shared comment" />
+      <CommentField />
       <Button name="decision" value="declined" icon={X}>
-        Decline selected
+        Decline
       </Button>
       <Button name="decision" value="approved" variant="primary" icon={Check}>
-        Approve selected
+        Approve
       </Button>
     </Form>
   );

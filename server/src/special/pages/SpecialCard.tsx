@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { EventRecord } from '../../attendance/event-queries';
 import { getEventUrl } from '../../attendance/event-urls';
 import { EventBadges, PersonHeading, getPersonName } from '../../attendance/pages/EventLabels';
-import { EventSummary, FaceComparison } from '../../attendance/pages/EventSummary';
+import { EventSummary } from '../../attendance/pages/EventSummary';
 import { ShiftPanel } from '../../attendance/pages/ShiftPanel';
 import { eventVersionSchema } from '../../corrections/event-version';
 import { ChangeHistory } from '../../corrections/pages/ChangeHistory';
@@ -17,9 +17,7 @@ import { CommentField, SelectionCheckbox } from './SelectionBar';
 function DeclineWarning({ effect }: { effect: DeclineEffect }): ReactNode {
   if (effect.kind === 'removes_check_out') {
     return (
-      <p className="caption">
-        If declined, the shift has no check-out and no hours until you add one.
-      </p>
+      <p className="caption">If declined, the shift counts no hours until you add a check-out.</p>
     );
   }
   const { occurredAt, resolvedDirection } = effect.changedEvent;
@@ -37,7 +35,7 @@ function DecisionForm({ event }: { event: EventRecord }): ReactNode {
     <Form action={`/office/special?form=${event.id}`} className="field-row">
       <ImplicitSubmissionBlocker />
       <input type="hidden" name="selection" value={eventVersionSchema.encode(event)} />
-      <CommentField label="Comment" />
+      <CommentField />
       {decision !== 'pending' && (
         <Button name="decision" value="pending" icon={Undo2}>
           Reopen
@@ -76,14 +74,12 @@ export function SpecialCard({
         <EventBadges event={event} />
       </header>
       <div className="case-body">
-        <FaceComparison event={event} />
-        <EventSummary event={event}>
-          <ChangeHistory changes={changes} />
-        </EventSummary>
+        <EventSummary event={event} />
         <ShiftPanel event={event} shiftEvents={shiftEvents}>
           {declineEffect && <DeclineWarning effect={declineEffect} />}
         </ShiftPanel>
       </div>
+      <ChangeHistory changes={changes} />
       <footer>
         <DecisionForm event={event} />
       </footer>

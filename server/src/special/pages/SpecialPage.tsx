@@ -54,10 +54,10 @@ export function SpecialPage({ events, counts, filter }: SpecialPageProps): React
         <DateRangeFields />
       </FilterForm>
       <PagedList page={events} emptyState={getEmptyState(filter)}>
+        <SelectionBar />
         {events.rows.map(details => (
           <SpecialCard key={details.event.id} {...details} />
         ))}
-        <SelectionBar />
       </PagedList>
     </Page>
   );
