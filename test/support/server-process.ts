@@ -1,31 +1,37 @@
 import { spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { rmSync } from 'node:fs';
+import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { buffer } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
+import { bundleServer } from '../../server/bundle-server';
 
 const PROJECT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 const MAX_LOG_LINE_COUNT = 500;
 
 export type Environment = Record<string, string>;
 
-function spawnEntryPoint(entryPoint: string, args: string[], environment: Environment) {
-  const loaderArgs = entryPoint.endsWith('.ts') ? ['--import', 'tsx'] : [];
-  return spawn(process.execPath, [...loaderArgs, entryPoint, ...args], {
+function spawnNode(args: string[], environment: Environment) {
+  return spawn(process.execPath, args, {
     cwd: PROJECT_DIRECTORY,
     env: { ...process.env, ...environment },
   });
 }
 
-/** Starts the server and waits until it listens. */
-export async function startServerProcess(
-  environment: Environment,
-  entryPoint = 'server/src/main.ts',
-) {
-  const child = spawnEntryPoint(entryPoint, [], environment);
-  const killChild = () => child.kill('SIGKILL');
-  process.once('exit', killChild);
-  const exit = once(child, 'close').finally(() => process.off('exit', killChild));
+/** Builds the production bundle in a directory of its own, starts it and waits until it listens. */
+export async function startServerProcess(environment: Environment) {
+  const directory = join(PROJECT_DIRECTORY, '.cache', `server-${randomUUID()}`);
+  await bundleServer(directory);
+  const child = spawnNode(['--enable-source-maps', join(directory, 'main.mjs')], environment);
+  const cleanUp = () => {
+    process.off('exit', cleanUp);
+    child.kill('SIGKILL');
+    rmSync(directory, { recursive: true });
+  };
+  process.on('exit', cleanUp);
+  const exit = once(child, 'close').finally(cleanUp);
   const logLines: string[] = [];
   const url = await new Promise<string>((resolve, reject) => {
     for (const input of [child.stdout, child.stderr]) {
@@ -50,7 +56,7 @@ export async function startServerProcess(
 }
 
 export async function runAdminCommand(environment: Environment, args: string[], stdin = '') {
-  const child = spawnEntryPoint('server/src/cli/main.ts', args, environment);
+  const child = spawnNode(['--import', 'tsx', 'server/src/cli/main.ts', ...args], environment);
   child.stdin.end(stdin);
   const [stdout, stderr, [exitCode]] = await Promise.all([
     buffer(child.stdout),

@@ -13,8 +13,6 @@ import { type Environment, runAdminCommand, startServerProcess } from './server-
 interface TestServerOptions {
   /** Overrides settings such as MIN_EVENT_INTERVAL_SEC (120) and TIME_ZONE (UTC). */
   environment?: Environment;
-  /** The file to run in place of server/src/main.ts, such as the production bundle. */
-  entryPoint?: string;
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
@@ -30,12 +28,10 @@ export async function startTestServer(options: TestServerOptions = {}) {
     LOG_LEVEL: 'info',
     ...options.environment,
   };
-  let serverProcess = await startServerProcess(environment, options.entryPoint).catch(
-    async error => {
-      await database.drop();
-      throw error;
-    },
-  );
+  let serverProcess = await startServerProcess(environment).catch(async error => {
+    await database.drop();
+    throw error;
+  });
   const { url } = serverProcess;
   const { port } = new URL(url);
   const context = await openContext(parseSettings(environment));
@@ -75,7 +71,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     stop: (signal?: NodeJS.Signals) => serverProcess.stop(signal),
 
     async start() {
-      serverProcess = await startServerProcess({ ...environment, PORT: port }, options.entryPoint);
+      serverProcess = await startServerProcess({ ...environment, PORT: port });
     },
 
     async close() {

@@ -1,0 +1,28 @@
+import { once } from 'node:events';
+import { type AddressInfo, type Socket, connect, createServer } from 'node:net';
+import { pipeline } from 'node:stream';
+import pg from 'pg';
+
+/** A loopback proxy in front of the database, whose connections a test can cut. */
+export async function startDatabaseProxy(databaseUrl: string) {
+  const { host, port } = new pg.Client(databaseUrl);
+  const target = host.startsWith('/') ? { path: `${host}/.s.PGSQL.${port}` } : { host, port };
+  const sockets = new Set<Socket>();
+  const server = createServer(socket => {
+    sockets.add(socket);
+    pipeline(socket, connect(target), socket, () => sockets.delete(socket));
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const proxyPort = (server.address() as AddressInfo).port;
+  const url = new URL(databaseUrl);
+  url.searchParams.set('host', '127.0.0.1');
+  url.searchParams.set('port', String(proxyPort));
+  return {
+    url: url.href,
+    start: () => once(server.listen(proxyPort, '127.0.0.1'), 'listening'),
+    stop() {
+      server.close();
+      for (const socket of sockets) socket.destroy();
+    },
+  };
+}
