@@ -10,7 +10,10 @@ interface Worklet {
   __closure?: object;
 }
 
-/** Compiles a TypeScript module and its imports with the app's Babel configuration, and runs it. */
+/**
+ * Compiles a TypeScript module and its imports with the app's Babel configuration, and runs it.
+ * `modules` caches them by path, and may hold stand-ins by package name.
+ */
 export function loadWithBabel<Module>(path: string, modules = new Map<string, object>()): Module {
   if (!modules.has(path)) {
     const exports = {};
@@ -18,19 +21,23 @@ export function loadWithBabel<Module>(path: string, modules = new Map<string, ob
     const requireModule = (specifier: string): unknown =>
       specifier.startsWith('.')
         ? loadWithBabel(resolve(dirname(path), `${specifier}.ts`), modules)
-        : createRequire(path)(specifier);
+        : (modules.get(specifier) ?? createRequire(path)(specifier));
     const code = transformFileSync(path)?.code ?? '';
     compileFunction(code, ['exports', 'require'], { filename: path })(exports, requireModule);
   }
   return modules.get(path) as Module;
 }
 
-/** Copies `value` into an empty context. Throws when it reaches a function that is no worklet. */
-export function copyToWorkletRuntime<Value>(value: Value): Value {
+/**
+ * Copies `value` into an empty context. Throws when it reaches a function that is no worklet.
+ * `hostObjects` stand for native objects, which are shared and not copied.
+ */
+export function copyToWorkletRuntime<Value>(value: Value, hostObjects: unknown[] = []): Value {
   // LiteRT.js recognises a tensor's type by instanceof, so that constructor is shared.
-  const context = createContext({ Float32Array });
+  const context = createContext({ Float32Array, performance });
 
   function copyValue(source: unknown, name: string): unknown {
+    if (hostObjects.includes(source)) return source;
     if (source === undefined) throw new Error(`${name} is captured before it is defined`);
     if (typeof source === 'function') {
       const { __initData, __closure } = source as Worklet;
