@@ -1,6 +1,7 @@
-import { useCallback, useMemo, useSyncExternalStore, type ReactNode } from 'react';
-import { AppState, StyleSheet } from 'react-native';
+import { useCallback, useMemo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Camera, useFrameOutput } from 'react-native-vision-camera';
+import { useIsAppActive } from '../../../hooks/useIsAppActive';
 import type { CameraViewProps } from '../../camera';
 import { createFailure } from './frame-processor';
 import { useCameraOwnership } from './use-camera-ownership';
@@ -12,14 +13,9 @@ import { useFrameProcessor } from './use-frame-processor';
  */
 const TARGET_RESOLUTION = { width: 1024, height: 768 };
 
-function subscribeToAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
-
 export function CameraView(props: CameraViewProps): ReactNode {
   const { lens, isActive, onFailure } = props;
-  const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
+  const isAppActive = useIsAppActive();
   const isOwner = useCameraOwnership(isActive);
   // The output holds the pipeline state, so it is created here, where it outlives `<Camera>`.
   const frameOutput = useFrameOutput({
@@ -39,7 +35,7 @@ export function CameraView(props: CameraViewProps): ReactNode {
     <Camera
       style={StyleSheet.absoluteFill}
       device={lens}
-      isActive={isActive && appState === 'active'}
+      isActive={isActive && isAppActive}
       outputs={outputs}
       orientationSource="interface"
       resizeMode="cover"
