@@ -1,6 +1,6 @@
 import { computeCosineSimilarity } from '@lintel/vision';
 import { describe, expect, test } from 'vitest';
-import { simulatePrint } from '../support/sample-images';
+import { openImage, renderImage, simulatePrint } from '../support/sample-images';
 import { loadMemoizedRunner } from '../support/sample-runner';
 import { CameraSession } from '../support/sample-session';
 import { createAdjustableRunner } from './support/adjustable-runner';
@@ -43,6 +43,15 @@ describe('passive decision', () => {
     const { outcome } = await startSession().session.runPassiveCheck(await simulatePrint(scene));
     expect(outcome).toEqual({ kind: 'fake', trackId: 1, livenessScore: expect.any(Number) });
     expect(outcome.livenessScore).toBeLessThan(0.5);
+  });
+
+  test.each([
+    [-8, undefined],
+    [-12, 'fake'],
+  ])('a blurred face with logit %i has the outcome %s', async (logit, kind) => {
+    const scene = await renderImage(openImage(sceneA).blur(4));
+    const outcome = await startSession(logit).session.playUntilOutcome([[scene, 2000]]);
+    expect(outcome?.kind).toBe(kind);
   });
 
   test('a higher threshold needs more evidence', async () => {

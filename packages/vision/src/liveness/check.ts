@@ -71,11 +71,11 @@ export function* advanceCheck(
   nowMs: number,
 ): InferenceTask<CheckVerdict> {
   'worklet';
-  const { source, track, guidance, pose, contrast } = observation;
+  const { source, track, guidance, pose, luma } = observation;
   const { samples } = check;
   if (guidance === null) {
     const { boundingBox } = track.detection;
-    samples.push(yield* sampleLiveness(source, boundingBox, contrast, samples.length));
+    samples.push(yield* sampleLiveness(source, boundingBox, luma, samples.length));
     const isDue =
       samples.length >= LIVENESS_CROPS.length && nowMs - check.startedAtMs >= MIN_CHECK_DURATION_MS;
     if (!isDue) return 'pending';

@@ -1,4 +1,5 @@
 // The evidence that one frame gives, with no action by the attendee.
+import { BLUE_LUMA, GREEN_LUMA, type LumaStatistics, RED_LUMA } from '../face/luma';
 import { fitSquare, getCenter } from '../geometry';
 import type { Rectangle } from '../image';
 import type { InferenceTask } from '../inference';
@@ -17,22 +18,25 @@ export const LIVENESS_CROPS = [
 ];
 
 /**
- * The model takes contrast for a sign of life and so doubts softly lit and dark-skinned faces,
- * although recapturing a picture tends to raise contrast. This is the largest correction.
+ * The model doubts a face that is darker than its surroundings, as a backlit or dark-skinned one
+ * is, although most pictures show the opposite. This is the largest correction, in logits.
  */
-const MAX_CONTRAST_CREDIT = 5;
-/** By the face's contrast relative to the crop's brightness, which dimming a screen keeps. */
-const CREDIT_BY_CONTRAST: Knot[] = [
-  [0.15, 1],
-  [0.3, 0],
+const MAX_CREDIT = 5;
+/**
+ * By the face's highlights over the crop's mean brightness. Neither dimming a screen nor fading a
+ * print takes that ratio below 1.
+ */
+const CREDIT_BY_HIGHLIGHT_RATIO: Knot[] = [
+  [1, 1],
+  [1.3, 0],
 ];
 /** By the face's share of the frame's short side: a picture held close hides its own edges. */
 const CREDIT_BY_FACE_SIZE: Knot[] = [
   [0.42, 1],
   [0.55, 0],
 ];
-/** In tensor elements; coprime to the row length and the channel count. */
-const BRIGHTNESS_STRIDE = 37;
+/** In pixels; coprime to the row length. */
+const BRIGHTNESS_STRIDE = 13;
 
 export interface LivenessSample {
   /** The model's log odds that the face is bona fide. */
@@ -44,15 +48,16 @@ export interface LivenessSample {
 function estimateBrightness(input: Float32Array): number {
   'worklet';
   let sum = 0;
-  for (let index = 0; index < input.length; index += BRIGHTNESS_STRIDE) sum += input[index];
-  return (sum * BRIGHTNESS_STRIDE) / input.length;
+  for (let at = 0; at < input.length; at += 3 * BRIGHTNESS_STRIDE) {
+    sum += BLUE_LUMA * input[at] + GREEN_LUMA * input[at + 1] + RED_LUMA * input[at + 2];
+  }
+  return (3 * BRIGHTNESS_STRIDE * sum) / input.length;
 }
 
-/** `faceContrast` is the standard deviation of the face's luma. */
 export function* sampleLiveness(
   source: ImageSource,
   boundingBox: Rectangle,
-  faceContrast: number,
+  faceLuma: LumaStatistics,
   sampleIndex: number,
 ): InferenceTask<LivenessSample> {
   'worklet';
@@ -63,12 +68,12 @@ export function* sampleLiveness(
   const region = { centerX: x, centerY: y, side: square.width, rotationRadians: 0, isMirrored };
   const input = sampleInput(source, 'liveness', region);
   const creditFraction = Math.min(
-    interpolateKnots(CREDIT_BY_CONTRAST, faceContrast / estimateBrightness(input)),
+    interpolateKnots(CREDIT_BY_HIGHLIGHT_RATIO, faceLuma.highlight / estimateBrightness(input)),
     interpolateKnots(CREDIT_BY_FACE_SIZE, boundingBox.width / Math.min(image.width, image.height)),
   );
   const [logits] = yield { model: 'liveness', input };
   return {
     logit: logits[0] - Math.log(Math.exp(logits[1]) + Math.exp(logits[2])),
-    credit: MAX_CONTRAST_CREDIT * creditFraction,
+    credit: MAX_CREDIT * creditFraction,
   };
 }

@@ -7,6 +7,8 @@ import {
   getCheckScore,
   type LivenessCheck,
 } from '../liveness/check';
+import { computeLivenessScore } from '../liveness/score';
+import { screenPoorPicture } from '../liveness/screening';
 import {
   clearSuspicion,
   getRequiredTurnCount,
@@ -16,7 +18,7 @@ import {
 import { MIN_STABLE_FRAME_COUNT } from './gate';
 import { identifyTrack } from './identity';
 import { getEmbedding, type Observation } from './observation';
-import type { FaceStatus, FrameAnalysis, PipelineControl } from './protocol';
+import type { FaceStatus, FakeOutcome, FrameAnalysis, PipelineControl } from './protocol';
 import type { PipelineState } from './state';
 
 const IDENTIFICATION_INTERVAL_MS = 200;
@@ -135,6 +137,23 @@ function* concludeCheck(
   return { kind: 'fake', trackId, livenessScore: Math.min(livenessScore, MAX_FAKE_SCORE) };
 }
 
+function* refusePoorFake(
+  state: PipelineState,
+  observation: Observation,
+  sequence: number,
+): InferenceTask<FakeOutcome | null> {
+  'worklet';
+  const samples = state.screeningSamples;
+  if (state.check || !(yield* screenPoorPicture(samples, observation))) return null;
+  state.completedSequence = sequence;
+  suspectNextAttempt(state.suspicion, state.nowMs);
+  return {
+    kind: 'fake',
+    trackId: observation.track.id,
+    livenessScore: computeLivenessScore(samples, false),
+  };
+}
+
 /** A face that leaves a challenge unanswered gets it again, not a new passive attempt. */
 export function cancelCheck(state: PipelineState): void {
   'worklet';
@@ -160,6 +179,8 @@ export function* advanceCapture(
     cancelCheck(state);
   const check = state.check ?? startCheck(state, observation, control.sequence);
   state.check = check;
+  const refusal = yield* refusePoorFake(state, observation, control.sequence);
+  if (refusal) return { status: { phase: 'checking' }, outcome: refusal };
   if (!check) return { status: { phase: 'positioning', guidance }, outcome: null };
 
   const verdict = yield* advanceCheck(check, observation, control.livenessThreshold, state.nowMs);

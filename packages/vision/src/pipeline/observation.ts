@@ -1,4 +1,5 @@
 import { alignFace } from '../face/alignment';
+import { type LumaStatistics, measureLuma } from '../face/luma';
 import {
   estimateMesh,
   getDetectionRegion,
@@ -6,7 +7,7 @@ import {
   MIN_FACE_PRESENCE,
 } from '../face/mesh';
 import { estimateHeadPose, type HeadPose } from '../face/pose';
-import { findQualityDefect, measureLuma } from '../face/quality';
+import { findQualityDefect, type QualityDefect } from '../face/quality';
 import type { Rectangle } from '../image';
 import type { InferenceTask } from '../inference';
 import type { ImageSource, Region } from '../models/sampling';
@@ -22,7 +23,8 @@ export interface Observation {
   /** False when the mesh found no face at the detection; `pose` then has no meaning. */
   hasMesh: boolean;
   pose: HeadPose;
-  contrast: number;
+  luma: LumaStatistics;
+  defect: QualityDefect | null;
   guidance: Guidance | null;
   /** Whether pose and quality allow a reliable embedding, wherever in the preview the face is. */
   isIdentifiable: boolean;
@@ -61,7 +63,8 @@ export function* observeFace(
     track,
     hasMesh,
     pose,
-    contrast: luma.contrast,
+    luma,
+    defect,
     guidance: guidance ?? (track.isMoving ? 'hold_still' : null),
     // A first mesh, from the detector's region, is too inexact for alignment.
     isIdentifiable: meshRegion !== null && !defect && isFrontal(pose),

@@ -1,4 +1,5 @@
 import type { LivenessCheck } from '../liveness/check';
+import type { LivenessSample } from '../liveness/passive';
 import type { Suspicion } from '../liveness/suspicion';
 import type { TensorPool } from '../models/sampling';
 import { clamp } from '../math';
@@ -20,6 +21,7 @@ export interface PipelineState extends Tracker {
   /** The track that was selected in the previous frame. */
   selectedTrackId: number | null;
   check: LivenessCheck | null;
+  screeningSamples: LivenessSample[];
   /** The control sequence number that has had its outcome. */
   completedSequence: number | null;
   suspicion: Suspicion;
@@ -37,6 +39,7 @@ export function createPipelineState(): PipelineState {
     zoom: { current: 1, target: 1, holdUntilMs: 0 },
     selectedTrackId: null,
     check: null,
+    screeningSamples: [],
     completedSequence: null,
     suspicion: { anyFaceUntilMs: 0, faces: [] },
   };

@@ -1,5 +1,6 @@
 import { alignFace } from '../face/alignment';
 import { detectFaces, type Detection, mergeDetections } from '../face/detection';
+import { measureLuma } from '../face/luma';
 import {
   estimateMesh,
   type FaceMesh,
@@ -8,7 +9,7 @@ import {
   MIN_FACE_PRESENCE,
 } from '../face/mesh';
 import { estimateHeadPose } from '../face/pose';
-import { findQualityDefect, measureLuma } from '../face/quality';
+import { findQualityDefect } from '../face/quality';
 import { computeIntersectionOverUnion, getCenter } from '../geometry';
 import type { Rectangle, RgbaImage } from '../image';
 import type { InferenceTask } from '../inference';
