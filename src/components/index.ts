@@ -18,6 +18,7 @@ export * from './inputs/TextField';
 export * from './layout/Card';
 export * from './layout/Columns';
 export * from './layout/DetailList';
+export * from './layout/LinkRow';
 export * from './layout/ListRow';
 export * from './layout/RecordList';
 export * from './layout/ScreenLayout';

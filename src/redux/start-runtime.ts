@@ -47,7 +47,7 @@ export async function startRuntime(dependencies: AppDependencies): Promise<Runti
 
   if (config) await runtime.store.dispatch(activateConfig(config));
   adapters.device.subscribeToNetwork(() => void connection.ping());
-  void outbox.deleteUnusedFaceData();
-  setInterval(() => void outbox.deleteUnusedFaceData(), CLEANUP_INTERVAL_MS);
+  void outbox.deleteExpiredData();
+  setInterval(() => void outbox.deleteExpiredData(), CLEANUP_INTERVAL_MS);
   return runtime;
 }

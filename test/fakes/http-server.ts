@@ -27,7 +27,9 @@ async function routeRequest(api: AttendanceApi, request: IncomingMessage): Promi
     case 'GET ping':
       return api.ping();
     case 'POST attendance': {
-      const { [FACE_PART_NAME]: face, ...parts } = Object.fromEntries(await body.formData());
+      // React Native's global FormData type hides the standard one's iterator.
+      const form = (await body.formData()) as unknown as Iterable<[string, string | Blob]>;
+      const { [FACE_PART_NAME]: face, ...parts } = Object.fromEntries(form);
       if (!(face instanceof Blob)) throw new ApiError(400, `${FACE_PART_NAME} is required`);
       return api.sendAttendance(attendancePartsSchema.parse(parts), face);
     }

@@ -164,7 +164,7 @@ describe('reports', () => {
 });
 
 test.each([
-  [0, 992, { kind: 'fewerThan', value: 330 }],
+  [0, 992, { kind: 'fewerThan', value: 990 }],
   [3, 992, { kind: 'oneIn', value: 330 }],
   [70, 768, { kind: 'oneIn', value: 11 }],
   [338, 768, { kind: 'perHundred', value: 44 }],

@@ -1,4 +1,4 @@
-import { FACE_FRAME_COLORS } from '@lintel/theme';
+import { FACE_FRAME_COLORS, LIGHT_PALETTE } from '@lintel/theme';
 import type { Rectangle } from '@lintel/vision';
 import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -6,16 +6,38 @@ import ScanFace from 'lucide-react-native/icons/scan-face';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
 import type { FrameState } from '../../services/capture';
 import { RADIUS, SPACING } from '../../themes';
 import { Tag } from '../feedback/Tag';
 
 const STROKE_WIDTH = 8;
+/** A dark edge keeps the stroke visible on a wall of its own colour. */
+const OUTLINE_WIDTH = 3;
 const CORNER_RADIUS = 32;
+const CORNER_SIZE = 56;
 const COLOR_TRANSITION = { duration: 100 };
 const ICONS = { searching: ScanFace, checking: Hourglass, accepted: Check, rejected: X };
+
+/** The four corner brackets, each grown by `spread` on every side. */
+function createCorners(spread: number): ViewStyle[] {
+  const [width, radius] = [STROKE_WIDTH + 2 * spread, CORNER_RADIUS + spread];
+  const size = CORNER_SIZE + 2 * spread;
+  const top = { top: -spread, borderTopWidth: width };
+  const bottom = { bottom: -spread, borderBottomWidth: width };
+  const left = { left: -spread, borderLeftWidth: width };
+  const right = { right: -spread, borderRightWidth: width };
+  return [
+    { ...top, ...left, borderTopLeftRadius: radius },
+    { ...top, ...right, borderTopRightRadius: radius },
+    { ...bottom, ...left, borderBottomLeftRadius: radius },
+    { ...bottom, ...right, borderBottomRightRadius: radius },
+  ].map(corner => ({ ...corner, position: 'absolute', width: size, height: size }));
+}
+
+const STROKE_CORNERS = createCorners(0);
+const OUTLINE_CORNERS = createCorners(OUTLINE_WIDTH);
 
 interface FaceFrameProps {
   state: FrameState;
@@ -34,11 +56,13 @@ export function FaceFrame({ state, rectangle }: FaceFrameProps): ReactElement {
     () => ({ borderColor: withTiming(color, COLOR_TRANSITION) }),
     [color],
   );
-  const corners = [styles.topLeft, styles.topRight, styles.bottomLeft, styles.bottomRight];
   return (
     <Animated.View testID="face-frame" style={[styles.frame, positionStyle]}>
-      {corners.map((corner, index) => (
-        <Animated.View key={index} style={[styles.corner, corner, colorStyle]} />
+      {OUTLINE_CORNERS.map((corner, index) => (
+        <View key={index} style={[corner, styles.outline]} />
+      ))}
+      {STROKE_CORNERS.map((corner, index) => (
+        <Animated.View key={index} testID="face-frame-corner" style={[corner, colorStyle]} />
       ))}
       <View style={[styles.label, { backgroundColor: color }]}>
         <Tag icon={ICONS[state]} color="onAccent" label={t(`kiosk.frame.${state}`)} />
@@ -47,18 +71,9 @@ export function FaceFrame({ state, rectangle }: FaceFrameProps): ReactElement {
   );
 }
 
-const TOP = { top: 0, borderTopWidth: STROKE_WIDTH };
-const BOTTOM = { bottom: 0, borderBottomWidth: STROKE_WIDTH };
-const LEFT = { left: 0, borderLeftWidth: STROKE_WIDTH };
-const RIGHT = { right: 0, borderRightWidth: STROKE_WIDTH };
-
 const styles = StyleSheet.create({
   frame: { position: 'absolute', top: 0, left: 0, alignItems: 'center', pointerEvents: 'none' },
-  corner: { position: 'absolute', width: '22%', height: '22%' },
-  topLeft: { ...TOP, ...LEFT, borderTopLeftRadius: CORNER_RADIUS },
-  topRight: { ...TOP, ...RIGHT, borderTopRightRadius: CORNER_RADIUS },
-  bottomLeft: { ...BOTTOM, ...LEFT, borderBottomLeftRadius: CORNER_RADIUS },
-  bottomRight: { ...BOTTOM, ...RIGHT, borderBottomRightRadius: CORNER_RADIUS },
+  outline: { borderColor: LIGHT_PALETTE.scrim },
   label: {
     marginTop: -10,
     paddingHorizontal: 12,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { parseServerAddress } from '../../services/api';
+import { getScheme } from '../../services/api';
 import type { serverFormSchema } from '../../services/config';
 import { Callout } from '../feedback/Callout';
 import { SwitchRow } from '../inputs/SwitchRow';
@@ -11,22 +11,22 @@ import { TextField } from '../inputs/TextField';
 /** The fields of `serverFormSchema`, for a form given by `FormProvider`. */
 export function ServerFields(): ReactElement {
   const { t } = useTranslation();
-  const { control, getValues, setValue, trigger } =
-    useFormContext<z.input<typeof serverFormSchema>>();
-  const isHttps = useWatch({ control, name: 'server.useHttps' });
+  const { control, setValue, trigger } = useFormContext<z.input<typeof serverFormSchema>>();
+  const { address, useHttps: isHttps } = useWatch({ control, name: 'server' });
 
   function setHttps(value: boolean): void {
     setValue('server.useHttps', value, { shouldDirty: true, shouldValidate: true });
   }
 
-  function adoptTypedScheme(address: string): void {
-    const parsed = parseServerAddress(address);
-    if (!parsed.problem && parsed.useHttps !== null) setHttps(parsed.useHttps);
+  /** A typed scheme sets the switch. Deleting `http://` restores the default, HTTPS. */
+  function adoptTypedScheme(newAddress: string): void {
+    const [oldScheme, newScheme] = [getScheme(address), getScheme(newAddress)];
+    if (newScheme !== oldScheme) setHttps(newScheme !== 'http');
   }
 
   function handleSwitch(value: boolean): void {
     setHttps(value);
-    if (getValues('server.address')) void trigger('server.address');
+    if (address) void trigger('server.address');
   }
 
   return (

@@ -17,7 +17,7 @@ export function PickerField<Values extends FieldValues, Output, Value extends st
 }: FieldProps<Values, Output> & ChoiceProps<Value> & { placeholder: string }): ReactElement {
   const { text, input } = usePalette();
   const { field, fieldState } = useController({ control, name });
-  const colors = { color: text, backgroundColor: input };
+  const textStyle = { ...TEXT_STYLES.body, color: text, backgroundColor: input };
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
       <InputBox hasError={fieldState.invalid}>
@@ -27,15 +27,15 @@ export function PickerField<Values extends FieldValues, Output, Value extends st
           selectedValue={field.value ?? ''}
           onValueChange={value => field.onChange(value)}
           dropdownIconColor={text}
-          style={[styles.picker, colors]}
+          style={[styles.picker, textStyle]}
         >
-          <Picker.Item value="" label={placeholder} style={colors} />
+          <Picker.Item value="" label={placeholder} style={textStyle} />
           {options.map(option => (
             <Picker.Item
               key={option}
               value={option}
               label={getOptionLabel(option)}
-              style={colors}
+              style={textStyle}
             />
           ))}
         </Picker>
@@ -46,7 +46,6 @@ export function PickerField<Values extends FieldValues, Output, Value extends st
 
 const styles = StyleSheet.create({
   picker: {
-    ...TEXT_STYLES.body,
     flex: 1,
     height: INPUT_HEIGHT,
     marginRight: SPACING.medium,

@@ -61,7 +61,11 @@ export function TextField<Values extends FieldValues, Output>({
           onChangeText={handleChangeText}
           onBlur={onBlur}
           secureTextEntry={isSecret && !isRevealed}
-          autoComplete="off"
+          // A browser ignores `off` on a password field, and would offer to save and refill the PIN.
+          autoComplete={isSecret ? 'one-time-code' : 'off'}
+          importantForAutofill="no"
+          // Android's selection menu offers Share and Web search, which lead out of the kiosk.
+          contextMenuHidden={keyboard !== 'address'}
           disableFullscreenUI
           cursorColor={palette.accent}
           style={[styles.input, { color: palette.text }]}

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { ThemedText } from '../../components';
-import { useKioskScale, useKioskSelector, usePolledValue } from '../../hooks';
+import { useKioskScale, useKioskSelector, usePolledValue, useSendCaptureEvent } from '../../hooks';
 import { formatDay, formatTime } from '../../i18n/format';
 import { selectConfig } from '../../redux';
+import { ADMIN_PRESS_DURATION_MS } from '../../services/capture';
 import { MINUTE_MS, SECOND_MS } from '../../services/time';
 import { BUTTON_HEIGHT, RADIUS, SPACING, usePalette } from '../../themes';
 
-const LONG_PRESS_DURATION_MS = 3 * SECOND_MS;
 /** A finger drifts during three seconds. */
 const LONG_PRESS_MAX_DISTANCE = 40;
 
@@ -19,12 +19,14 @@ function getStartOfMinuteMs(): number {
 
 export function KioskClock({ onLongPress }: { onLongPress: () => void }): ReactElement {
   const { t } = useTranslation();
+  const sendEvent = useSendCaptureEvent();
   const { kioskName } = useKioskSelector(selectConfig);
   const minuteMs = usePolledValue(getStartOfMinuteMs, SECOND_MS);
   const longPress = Gesture.LongPress()
     .runOnJS(true)
-    .minDuration(LONG_PRESS_DURATION_MS)
+    .minDuration(ADMIN_PRESS_DURATION_MS)
     .maxDistance(LONG_PRESS_MAX_DISTANCE)
+    .onBegin(() => sendEvent({ type: 'clock_pressed' }))
     .onStart(onLongPress);
   return (
     <GestureDetector gesture={longPress}>

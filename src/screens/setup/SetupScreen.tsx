@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { ServerFields, ServerForm, TextField, ThemedText } from '../../components';
 import { useServices, useValidatedForm } from '../../hooks';
+import { getScheme } from '../../services/api';
 import { createConfig, setupFormSchema, storeConfig } from '../../services/config';
 import type { ConnectionTestResult } from '../../services/connection';
 import { SetupSummary, type CompletedSetup } from './SetupSummary';
@@ -11,9 +12,9 @@ export function SetupScreen(): ReactElement {
   const { t } = useTranslation();
   const { adapters, adminAccess } = useServices();
   const [completedSetup, setCompletedSetup] = useState<CompletedSetup>();
-  const [scheme, address = ''] = adapters.device.origin?.split('://') ?? [];
+  const address = adapters.device.origin ?? '';
   const form = useValidatedForm(setupFormSchema, {
-    server: { address, useHttps: scheme !== 'http' },
+    server: { address, useHttps: getScheme(address) !== 'http' },
     cameraCode: '',
     kioskName: '',
     pin: '',

@@ -6,12 +6,10 @@ export interface ServerAddress {
 
 export type AddressProblem = 'addressInvalid' | 'addressHasPath' | 'portInvalid';
 
-export type ParsedAddress =
-  | { problem: AddressProblem }
-  /** `useHttps` is null when the text names no scheme. */
-  | { problem?: undefined; serverHost: string; port: number | null; useHttps: boolean | null };
+type ParsedAddress =
+  { problem: AddressProblem } | { problem?: undefined; serverHost: string; port: number | null };
 
-const ADDRESS_PATTERN = /^(?:(https?):\/\/)?([^:/?#]+)(?::([^/?#]*))?(.*)$/;
+const ADDRESS_PATTERN = /^(?:https?:\/\/)?([^:/?#]+)(?::([^/?#]*))?(.*)$/;
 const LABEL_PATTERN = /^[a-z0-9]([a-z0-9-]{0,61}[a-z0-9])?$/;
 const OCTET_PATTERN = /^(25[0-5]|2[0-4]\d|1\d\d|[1-9]?\d)$/;
 const PRIVATE_IPV4_PATTERN = /^(10|127|192\.168|172\.(1[6-9]|2\d|3[01]))\./;
@@ -35,11 +33,15 @@ export function isPrivateHost(host: string): boolean {
   return isHostname(host) && PRIVATE_NAME_PATTERN.test(host);
 }
 
+export function getScheme(text: string): string | undefined {
+  return /^(https?):\/\//.exec(text.trim().toLowerCase())?.[1];
+}
+
 /** Reads an IPv4 address or hostname as typed or pasted, with an optional scheme and port. */
 export function parseServerAddress(text: string): ParsedAddress {
   const match = ADDRESS_PATTERN.exec(text.trim().toLowerCase());
   if (!match) return { problem: 'addressInvalid' };
-  const [, scheme, serverHost, portText, path] = match;
+  const [, serverHost, portText, path] = match;
   if (!isIpv4Address(serverHost) && !isHostname(serverHost)) return { problem: 'addressInvalid' };
   if (portText === '') return { problem: 'addressInvalid' };
   const port = portText === undefined ? null : Number(portText);
@@ -47,7 +49,7 @@ export function parseServerAddress(text: string): ParsedAddress {
     return { problem: 'portInvalid' };
   }
   if (!/^\/*$/.test(path)) return { problem: 'addressHasPath' };
-  return { serverHost, port, useHttps: scheme ? scheme === 'https' : null };
+  return { serverHost, port };
 }
 
 export function formatHostAndPort({ serverHost, port }: ServerAddress): string {

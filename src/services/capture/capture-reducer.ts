@@ -4,14 +4,14 @@ import type { CaptureState, Notice, SheetName, SpecialRequest } from './capture-
 import { advancePrompt } from './feedback';
 import { applyFrameReport, forgetTracks, type FrameReport } from './frames';
 import { releaseHolds } from './holds';
-import { registerTouch, resetIdleControls } from './operator';
+import { registerClockPress, registerTouch, resetIdleControls } from './operator';
 import { advanceOverlay, showNotice } from './overlay';
 import { armSpecial, expireSpecial } from './special';
 import { markSubmissionStored, settleSubmission, type Settlement } from './submissions';
 
 /** Each of these is also a touch. */
 type OperatorEvent =
-  | { type: 'touched' | 'special_cancelled' | 'kiosk_left' | 'kiosk_resumed' }
+  | { type: 'touched' | 'clock_pressed' | 'special_cancelled' | 'kiosk_left' | 'kiosk_resumed' }
   | { type: 'subject_selected'; subjectType: SubjectType }
   | { type: 'direction_selected'; direction: Direction }
   | { type: 'sheet_opened'; sheet: SheetName }
@@ -29,6 +29,8 @@ export type CaptureEvent =
 function applyOperatorEvent(state: CaptureState, event: OperatorEvent): void {
   registerTouch(state);
   switch (event.type) {
+    case 'clock_pressed':
+      return registerClockPress(state);
     case 'subject_selected':
       state.subjectType = event.subjectType;
       return releaseHolds(state);

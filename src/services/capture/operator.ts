@@ -3,6 +3,7 @@ import { MINUTE_MS, SECOND_MS } from '../time';
 import type { CaptureState } from './capture-state';
 import { restoreHolds } from './holds';
 
+export const ADMIN_PRESS_DURATION_MS = 3 * SECOND_MS;
 const TOUCH_SUSPENSION_MS = 2 * SECOND_MS;
 const DIRECTION_IDLE_TIMEOUT_MS = 30 * SECOND_MS;
 const GUEST_IDLE_TIMEOUT_MS = 60 * SECOND_MS;
@@ -19,6 +20,11 @@ export function registerTouch(state: CaptureState): void {
   state.lastTouchMs = state.nowMs;
   state.lastPresenceMs = state.nowMs;
   suspendCapture(state, TOUCH_SUSPENSION_MS);
+}
+
+/** The long press outlasts a touch's suspension, and must not record the administrator. */
+export function registerClockPress(state: CaptureState): void {
+  suspendCapture(state, ADMIN_PRESS_DURATION_MS + SECOND_MS);
 }
 
 export function resetIdleControls(state: CaptureState): void {

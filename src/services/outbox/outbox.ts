@@ -8,7 +8,12 @@ import { DeliveryScheduler } from './delivery-scheduler';
 import { FaceDataStore } from './face-data-store';
 import { RecordRepository } from './record-repository';
 import type { AttendanceEvent, Delivery, OutboxRecord } from './records';
-import { collectUnusedPaths, removeOldSentEvents, reserveEventCapacity } from './retention';
+import {
+  collectUnusedPaths,
+  removeExpiredGuestEdits,
+  removeOldSentEvents,
+  reserveEventCapacity,
+} from './retention';
 import type { OutboxStorage } from './send-record';
 
 /** During a known outage, a line of people must not wait for the request timeout each. */
@@ -117,13 +122,14 @@ export class Outbox {
     return removeOldSentEvents(this.storage);
   }
 
-  /** Deletes the images and embeddings that have expired or belong to no event. */
-  async deleteUnusedFaceData(): Promise<void> {
+  /** Deletes expired images, embeddings and guest details, and files that belong to no event. */
+  async deleteExpiredData(): Promise<void> {
     try {
       const unusedPaths = await this.runExclusively(() => collectUnusedPaths(this.storage));
       for (const path of unusedPaths) await this.storage.faceData.delete(path);
+      await removeExpiredGuestEdits(this.storage);
     } catch (error) {
-      this.log('error', `Cannot delete expired face data: ${getErrorMessage(error)}`);
+      this.log('error', `Cannot delete expired data: ${getErrorMessage(error)}`);
     }
   }
 

@@ -1,11 +1,11 @@
 import { DAY_MS } from '../time';
 import { isQueued } from './delivery-policy';
-import type { AttendanceEvent } from './records';
+import type { AttendanceEvent, Delivery } from './records';
 import type { OutboxStorage } from './send-record';
 
 export const MAX_EVENT_COUNT = 5000;
-const SENT_FACE_DATA_RETENTION_MS = DAY_MS;
-const REJECTED_FACE_DATA_RETENTION_MS = 30 * DAY_MS;
+const SENT_RETENTION_MS = DAY_MS;
+const REJECTED_RETENTION_MS = 30 * DAY_MS;
 const MIN_DELETABLE_AGE_MS = 30 * DAY_MS;
 
 export class OutboxFullError extends Error {
@@ -15,12 +15,11 @@ export class OutboxFullError extends Error {
   }
 }
 
-function hasExpiredFaceData(event: AttendanceEvent): boolean {
-  if (isQueued(event) || event.settledAt === undefined) return false;
-  const retentionMs =
-    event.status === 'sent' ? SENT_FACE_DATA_RETENTION_MS : REJECTED_FACE_DATA_RETENTION_MS;
+function hasExpired(record: Delivery): boolean {
+  if (isQueued(record) || record.settledAt === undefined) return false;
+  const retentionMs = record.status === 'sent' ? SENT_RETENTION_MS : REJECTED_RETENTION_MS;
   // The absolute value covers a timestamp written while the clock was far ahead.
-  return Math.abs(Date.now() - Date.parse(event.settledAt)) >= retentionMs;
+  return Math.abs(Date.now() - Date.parse(record.settledAt)) >= retentionMs;
 }
 
 /** Whether an administrator may delete the event. */
@@ -59,12 +58,19 @@ export async function removeOldSentEvents(storage: OutboxStorage): Promise<void>
   }
 }
 
+/** Guest details are kept no longer than face data. */
+export async function removeExpiredGuestEdits({ records }: OutboxStorage): Promise<void> {
+  for (const record of records.getSnapshot()) {
+    if (record.kind === 'guest_edit' && hasExpired(record)) await records.remove(record.id);
+  }
+}
+
 /** Detaches expired face data from its events, and returns the paths that no event refers to. */
 export async function collectUnusedPaths({ records, faceData }: OutboxStorage): Promise<string[]> {
   const usedPaths = new Set<string>();
   for (const event of [...records.iterateEvents()]) {
     if (event.faceImagePath === null) continue;
-    if (hasExpiredFaceData(event)) records.update({ ...event, faceImagePath: null });
+    if (hasExpired(event)) records.update({ ...event, faceImagePath: null });
     else usedPaths.add(event.faceImagePath);
   }
   return (await faceData.listPaths()).filter(path => !usedPaths.has(path));

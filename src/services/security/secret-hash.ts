@@ -6,6 +6,8 @@ import { createSalt, type RandomSource } from './random';
 
 /** Bounded by Hermes, which has no JIT. Each hash stores its count, so it can be raised. */
 const ITERATION_COUNT = 2048;
+/** Each yield to the event loop costs a display frame on Android. */
+const YIELD_INTERVAL_MS = 100;
 
 export const secretHashSchema = z.object({
   hash: z.string(),
@@ -16,7 +18,8 @@ export const secretHashSchema = z.object({
 export type SecretHash = z.infer<typeof secretHashSchema>;
 
 async function deriveHash(secret: string, salt: string, iterationCount: number): Promise<string> {
-  return bytesToHex(await pbkdf2Async(sha256, secret, salt, { c: iterationCount, dkLen: 32 }));
+  const options = { c: iterationCount, dkLen: 32, asyncTick: YIELD_INTERVAL_MS };
+  return bytesToHex(await pbkdf2Async(sha256, secret, salt, options));
 }
 
 export async function hashSecret(secret: string, source: RandomSource): Promise<SecretHash> {

@@ -1,5 +1,3 @@
-/** With no error in n trials, the rate is below 3 / n at 95% confidence. */
-const RULE_OF_THREE = 3;
 /** Above this, "1 in N" is too coarse. */
 const MAX_ONE_IN_RATE = 0.2;
 
@@ -9,12 +7,10 @@ export interface Frequency {
   value: number;
 }
 
+/** Two significant digits. With no error seen, the trial count is all that the data can show. */
 export function describeFrequency(errorCount: number, trialCount: number): Frequency {
-  if (errorCount === 0) {
-    return { kind: 'fewerThan', value: Math.floor(trialCount / RULE_OF_THREE / 10) * 10 };
-  }
   const rate = errorCount / trialCount;
-  return rate > MAX_ONE_IN_RATE
-    ? { kind: 'perHundred', value: Math.round(100 * rate) }
-    : { kind: 'oneIn', value: Math.round(Number((1 / rate).toPrecision(2))) };
+  if (rate > MAX_ONE_IN_RATE) return { kind: 'perHundred', value: Math.round(100 * rate) };
+  const value = Math.round(Number((trialCount / Math.max(1, errorCount)).toPrecision(2)));
+  return { kind: errorCount === 0 ? 'fewerThan' : 'oneIn', value };
 }

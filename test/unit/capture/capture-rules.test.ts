@@ -180,6 +180,12 @@ describe('the operator', () => {
     expect(listRecorded()).toEqual(['Ada in']);
   });
 
+  test('an administrator who holds the clock is not captured meanwhile', async () => {
+    kiosk.send({ type: 'clock_pressed' });
+    await kiosk.show('Ada', 3500);
+    expect(kiosk.calls).toEqual([]);
+  });
+
   test('an outcome that crosses a tap is dropped, and the person is checked again', async () => {
     kiosk.onAnalysis = ({ outcome }) => {
       if (!outcome) return;

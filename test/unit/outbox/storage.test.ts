@@ -45,6 +45,15 @@ test('image and embedding are deleted 24 h after sending, and the record stays',
   expect(kiosk.getRecord(id)).toMatchObject({ status: 'sent', faceImagePath: null });
 });
 
+test('guest details are deleted 24 h after sending', async () => {
+  const id = await kiosk.recordEvent('Visitor', { subjectType: 'guest' });
+  await kiosk.services.outbox.enqueueGuestEdit(id, { fullName: 'Vera', company: 'Northwind' });
+  await runCleanupAfter(0);
+  expect([...disk.records.values()].join()).toContain('Northwind');
+  await runCleanupAfter(DAY_MS);
+  expect([...disk.records.values()].join()).not.toContain('Northwind');
+});
+
 test("a rejected event's face data is kept for 30 days", async () => {
   kiosk.getFault = callName => (callName === 'ping' ? undefined : { failure: 400 });
   await kiosk.recordEvent();

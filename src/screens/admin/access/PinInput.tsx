@@ -25,7 +25,8 @@ export function PinInput({ length, onFilled }: PinInputProps): ReactElement {
       onFilled={pin => onFilled(pin).finally(() => inputRef.current?.clear())}
       textInputProps={{
         'aria-label': t('pin.title'),
-        autoComplete: 'off',
+        importantForAutofill: 'no',
+        contextMenuHidden: true,
         disableFullscreenUI: true,
       }}
       theme={{

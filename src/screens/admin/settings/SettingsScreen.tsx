@@ -12,13 +12,12 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Tablet from 'lucide-react-native/icons/tablet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Columns, ScreenLayout, Section } from '../../../components';
+import { Columns, LinkRow, ScreenLayout, Section } from '../../../components';
 import { useKioskSelector } from '../../../hooks';
 import type { RouteName, ScreenProps } from '../../../navigation/routes';
 import { selectConfig } from '../../../redux';
 import { formatServerUrl } from '../../../services/api';
 import { MIN_PANE_WIDTH } from '../../../themes';
-import { LinkRow } from './LinkRow';
 import { UpkeepSection } from './UpkeepSection';
 
 export function SettingsScreen({ navigation }: ScreenProps): ReactElement {

@@ -2,11 +2,10 @@ import House from 'lucide-react-native/icons/house';
 import Layers from 'lucide-react-native/icons/layers';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Callout, Section, SwitchRow } from '../../../components';
+import { Callout, LinkRow, Section, SwitchRow } from '../../../components';
 import { useKioskDispatch, useKioskSelector, usePolledValue, useServices } from '../../../hooks';
 import { saveConfigChanges, selectConfig } from '../../../redux';
 import { SECOND_MS } from '../../../services/time';
-import { LinkRow } from './LinkRow';
 
 /** Auto-start and screen pinning. Android sends no event when they change, so they are polled. */
 export function UpkeepSection(): ReactElement {

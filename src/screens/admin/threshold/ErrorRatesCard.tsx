@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Columns, ThemedText } from '../../../components';
-import { describeFrequency } from '../../../services/threshold';
+import { RECOGNITION_PRESETS, describeFrequency } from '../../../services/threshold';
 
 export function formatFrequency(t: TFunction, errorCount: number, trialCount: number): string {
   const { kind, value } = describeFrequency(errorCount, trialCount);
@@ -29,7 +29,7 @@ export function ErrorRatesCard({ threshold, isScaleKnown }: ErrorRatesCardProps)
             <ThemedText variant="caption">{t('threshold.rates.strangers')}</ThemedText>
             <ThemedText
               variant="heading"
-              color={rates.acceptedImpostorCount > 0 ? 'danger' : 'accent'}
+              color={threshold < RECOGNITION_PRESETS.recommended ? 'danger' : 'text'}
             >
               {formatFrequency(t, rates.acceptedImpostorCount, rates.impostorCount)}
             </ThemedText>

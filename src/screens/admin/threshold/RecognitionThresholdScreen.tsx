@@ -17,12 +17,11 @@ function useCapability(capability: string): boolean {
 }
 
 function describeRisk(t: TFunction, threshold: number, isScaleKnown: boolean): string | undefined {
+  if (threshold >= RECOGNITION_PRESETS.recommended) return undefined;
+  if (!isScaleKnown) return t('threshold.confirmUnmeasured');
   const { acceptedImpostorCount, impostorCount } = getErrorRates(threshold);
-  if (isScaleKnown && acceptedImpostorCount > 0) {
-    const frequency = formatFrequency(t, acceptedImpostorCount, impostorCount);
-    return t('threshold.confirmMeasured', { frequency });
-  }
-  return threshold < RECOGNITION_PRESETS.recommended ? t('threshold.confirmUnmeasured') : undefined;
+  const frequency = formatFrequency(t, acceptedImpostorCount, impostorCount);
+  return t('threshold.confirmMeasured', { frequency });
 }
 
 export function RecognitionThresholdScreen(): ReactElement {
@@ -43,9 +42,9 @@ export function RecognitionThresholdScreen(): ReactElement {
       risk={describeRisk(t, threshold, isScaleKnown)}
       explanation={<ErrorRatesCard threshold={threshold} isScaleKnown={isScaleKnown} />}
     >
+      {canMatch && <TrialCard threshold={threshold} />}
       <EvidenceCard {...preview} />
       <ReportedCapturesCard {...preview} onPreview={setThreshold} />
-      {canMatch && <TrialCard threshold={threshold} />}
     </ThresholdEditor>
   );
 }

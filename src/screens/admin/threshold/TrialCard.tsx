@@ -3,7 +3,7 @@ import { EMBEDDING_MODEL_ID, type FrameAnalysis } from '@lintel/vision';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Callout, Card, PillButton, ThemedText, TrialCamera } from '../../../components';
+import { Callout, Card, Columns, LinkRow, PillButton, TrialCamera } from '../../../components';
 import { useServices } from '../../../hooks';
 
 export function TrialCard({ threshold }: { threshold: number }): ReactElement {
@@ -25,26 +25,42 @@ export function TrialCard({ threshold }: { threshold: number }): ReactElement {
       );
   }
 
+  if (!isRunning) {
+    return (
+      <LinkRow
+        icon={ScanFace}
+        title={t('threshold.trial.title')}
+        summary={t('threshold.trial.intro')}
+        onPress={() => setIsRunning(true)}
+      />
+    );
+  }
   return (
     <Card title={t('threshold.trial.title')}>
-      <ThemedText color="secondaryText">{t('threshold.trial.intro', { value })}</ThemedText>
-      {typeof score === 'number' && (
-        <Callout
-          tone={isMatch ? 'success' : 'warning'}
-          message={t(isMatch ? 'threshold.trial.accepted' : 'threshold.trial.refused', {
-            score: formatScore(score),
-            value,
-          })}
-        />
-      )}
-      <Callout tone="error" message={score === 'failed' && t('threshold.trial.failed')} />
-      {isRunning && <TrialCamera onAnalysis={scoreCapture} />}
-      <PillButton
-        label={t(isRunning ? 'threshold.trial.stop' : 'threshold.trial.start')}
-        icon={isRunning ? undefined : ScanFace}
-        variant="secondary"
-        onPress={() => setIsRunning(!isRunning)}
-      />
+      <Columns>
+        <TrialCamera onAnalysis={scoreCapture} />
+        <>
+          {typeof score === 'number' ? (
+            <Callout
+              tone={isMatch ? 'success' : 'warning'}
+              message={t(isMatch ? 'threshold.trial.accepted' : 'threshold.trial.refused', {
+                score: formatScore(score),
+                value,
+              })}
+            />
+          ) : (
+            <Callout
+              tone={score ? 'error' : 'info'}
+              message={t(`threshold.trial.${score ?? 'intro'}`)}
+            />
+          )}
+          <PillButton
+            label={t('threshold.trial.stop')}
+            variant="secondary"
+            onPress={() => setIsRunning(false)}
+          />
+        </>
+      </Columns>
     </Card>
   );
 }

@@ -20,11 +20,12 @@ export function GuestEditSheet({ eventId, onClose }: GuestEditSheetProps): React
     .pop();
   const { control, formState, saveError, submit } = useValidatedForm(guestDetailsSchema, {
     fullName: lastEdit?.fullName ?? event?.matchedName ?? '',
-    company: lastEdit?.company ?? '',
-    phone: lastEdit?.phone ?? '',
-    hostEmployee: lastEdit?.hostEmployee ?? '',
-    purpose: lastEdit?.purpose ?? '',
-    note: lastEdit?.note ?? '',
+    // Anyone can open this sheet, so it does not show the other details again.
+    company: '',
+    phone: '',
+    hostEmployee: '',
+    purpose: '',
+    note: '',
   });
 
   async function saveDetails(details: GuestDetails): Promise<void> {

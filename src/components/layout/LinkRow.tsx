@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { ListRow, ThemedIcon } from '../../../components';
+import { ThemedIcon } from '../images/ThemedIcon';
+import { ListRow } from './ListRow';
 
 interface LinkRowProps {
   icon: LucideIcon;
