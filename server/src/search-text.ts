@@ -7,6 +7,7 @@ export function toSearchText(...parts: (string | null)[]): string {
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
+    .replaceAll('’', "'")
     .replaceAll('đ', 'd')
     .replaceAll('ł', 'l')
     .replaceAll('ø', 'o')

@@ -36,6 +36,8 @@ describe('a staff list', () => {
       'with stray spaces and decomposed accents',
       'code,name\n 007 ,Zoë\u00a0 Müller \nE2,Lê Đức\n'.normalize('NFD'),
     ],
+    ['with name and surname', 'Code,Name,Surname\n007,Zoë,Müller\nE2,Lê,Đức\n'],
+    ['with a code saved as a decimal', 'code,name\n007.0,Zoë Müller\nE2,Lê Đức\n'],
     ['with a repeated header', 'code,name\n007,Zoë Müller\ncode,name\nE2,Lê Đức\n'],
   ])('%s gives the same employees', (_name, text) => {
     expect(planText(text).rows).toMatchObject([

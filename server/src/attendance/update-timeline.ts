@@ -1,5 +1,6 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Context } from '../context';
+import { CHECKED_OUT_AT } from '../database/expressions';
 import type { Database, Tables } from '../database/schema';
 import { updateOvernightReview } from '../review/review-items';
 import { type Resolution, type ResolvedEvent, resolveTimeline } from './resolve-timeline';
@@ -42,6 +43,34 @@ function loadTimeline(
     .execute();
 }
 
+async function saveResolutions(
+  database: Database,
+  storedEvents: ResolvedEvent[],
+  resolvedEvents: ResolvedEvent[],
+): Promise<void> {
+  const storedEventsById = new Map(storedEvents.map(event => [event.id, event]));
+  for (const event of resolvedEvents) {
+    const storedEvent = storedEventsById.get(event.id);
+    if (RESOLUTION_COLUMNS.every(column => event[column] === storedEvent?.[column])) continue;
+    const { resolvedDirection, isDuplicate, shiftId, endsOvernightShift } = event;
+    await database
+      .updateTable('events')
+      .set({ resolvedDirection, isDuplicate, shiftId, endsOvernightShift })
+      .where('id', '=', event.id)
+      .execute();
+  }
+}
+
+/** The mark is stored so that finding a year's incomplete shifts need not examine every shift. */
+async function markUnpairedShifts(database: Database, shiftIds: string[]): Promise<void> {
+  await sql`
+    update events set is_unpaired = not is_unpaired
+    where id = any (${shiftIds}) and is_unpaired <> (
+      shift_id is not distinct from id and (resolved_direction = 'out' or ${CHECKED_OUT_AT} is null)
+    )
+  `.execute(database);
+}
+
 /**
  * Resolves the person's events again from `changedAt` on, stores what differs, and returns them.
  * The caller holds the person's timeline lock.
@@ -57,18 +86,13 @@ export async function updateTimeline(
     settings,
     storedEvents.find(event => event.occurredAt < changedAt),
   );
-  const storedEventsById = new Map(storedEvents.map(event => [event.id, event]));
-  for (const event of resolvedEvents) {
-    const storedEvent = storedEventsById.get(event.id);
-    if (RESOLUTION_COLUMNS.every(column => event[column] === storedEvent?.[column])) continue;
-    const { resolvedDirection, isDuplicate, shiftId, endsOvernightShift } = event;
-    await database
-      .updateTable('events')
-      .set({ resolvedDirection, isDuplicate, shiftId, endsOvernightShift })
-      .where('id', '=', event.id)
-      .execute();
-  }
-  if ([...storedEvents, ...resolvedEvents].some(event => event.endsOvernightShift)) {
+  await saveResolutions(database, storedEvents, resolvedEvents);
+  const oldAndNewEvents = [...storedEvents, ...resolvedEvents];
+  await markUnpairedShifts(
+    database,
+    oldAndNewEvents.flatMap(event => event.shiftId ?? []),
+  );
+  if (oldAndNewEvents.some(event => event.endsOvernightShift)) {
     await updateOvernightReview(database, personId);
   }
   return resolvedEvents;

@@ -136,11 +136,13 @@ export interface EventsTable {
   decision: Decision | null;
   version: Generated<number>;
 
-  // Derived by `resolveTimeline`.
+  // Derived by `updateTimeline`.
   resolvedDirection: ResolvedDirection | null;
   isDuplicate: Generated<boolean>;
   shiftId: string | null;
   endsOvernightShift: Generated<boolean>;
+  /** The first event of a shift that lacks its check-in or its check-out. */
+  isUnpaired: Generated<boolean>;
   status: GeneratedAlways<EventStatus>;
 }
 

@@ -27,7 +27,7 @@ async function assertFaceIsFree(
   fieldName?: string,
 ): Promise<void> {
   const indexes = await gallery.loadIndexes(database);
-  const ownerId = findOtherOwnerId(indexes.employee.findNearest(face.embedding), employeeId);
+  const ownerId = findOtherOwnerId(indexes.employee, face.embedding, employeeId);
   if (!ownerId) return;
   const { name, code } = await getEmployee(database, ownerId);
   throw new RefusalError(`This face is already enrolled as ${name} (${code}).`, fieldName);

@@ -3,7 +3,7 @@ import { dateSchema } from '../fields';
 import { CSV_FORMAT_NAMES } from './csv';
 
 /** Small enough that a kiosk's request never waits long behind a batch. */
-export const EXPORT_BATCH_SIZE = 500;
+export const EXPORT_BATCH_SIZE = 100;
 
 export const exportOptionsSchema = z
   .object({

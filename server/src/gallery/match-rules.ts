@@ -2,9 +2,6 @@ import { RECOMMENDED_RECOGNITION_THRESHOLD, meetsThreshold } from '@lintel/contr
 import { computeMatchScore } from '@lintel/vision';
 import type { SearchResult } from './template-index';
 
-/** The cosine similarity by which the best candidate must lead the runner-up. */
-const MIN_MATCH_MARGIN = 0.05;
-
 export interface Match {
   matchScore: number;
   /** Empty below the threshold. Two, best first, when they score almost the same. */
@@ -17,12 +14,8 @@ export function computeBestScore({ candidates, gallerySize }: SearchResult): num
 
 export function decideMatch(result: SearchResult, threshold: number): Match {
   const matchScore = computeBestScore(result);
-  if (!meetsThreshold(matchScore, threshold)) return { matchScore, personIds: [] };
-  const minSimilarity = result.candidates[0].cosineSimilarity - MIN_MATCH_MARGIN;
-  const personIds = result.candidates
-    .filter(candidate => candidate.cosineSimilarity > minSimilarity)
-    .map(candidate => candidate.personId);
-  return { matchScore, personIds };
+  const candidates = meetsThreshold(matchScore, threshold) ? result.candidates : [];
+  return { matchScore, personIds: candidates.map(candidate => candidate.personId) };
 }
 
 /** Most guests are strangers, so a relaxed threshold would greet them by another guest's name. */

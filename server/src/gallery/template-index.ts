@@ -1,53 +1,49 @@
-import { EMBEDDING_LENGTH } from '@lintel/vision';
+import { TemplateMatrix } from './template-matrix';
 
-export interface Candidate {
-  personId: string;
-  cosineSimilarity: number;
-}
+/** A runner-up within this cosine similarity of the best candidate makes a match ambiguous. */
+export const AMBIGUITY_MARGIN = 0.05;
 
 export interface SearchResult {
-  /** The best candidate and the runner-up, as far as the gallery has them. */
-  candidates: Candidate[];
+  /** The best candidate, then the runner-up if it lies within AMBIGUITY_MARGIN. */
+  candidates: { personId: string; cosineSimilarity: number }[];
   gallerySize: number;
 }
 
-/** Four independent sums let the processor overlap the additions. */
-function computeDotProduct(first: Float32Array, second: Float32Array): number {
-  let sum0 = 0;
-  let sum1 = 0;
-  let sum2 = 0;
-  let sum3 = 0;
-  for (let index = 0; index < EMBEDDING_LENGTH; index += 4) {
-    sum0 += first[index] * second[index];
-    sum1 += first[index + 1] * second[index + 1];
-    sum2 += first[index + 2] * second[index + 2];
-    sum3 += first[index + 3] * second[index + 3];
-  }
-  return sum0 + sum1 + sum2 + sum3;
-}
-
-/** The unit-length templates of one subject type, searched exhaustively. */
+/** The templates of one subject type, by person. */
 export class TemplateIndex {
-  private readonly templates = new Map<string, Float32Array>();
+  private readonly matrix = new TemplateMatrix();
+  private readonly rowIndexes = new Map<string, number>();
+  private readonly personIds: string[] = [];
+  private readonly freeRowIndexes: number[] = [];
 
   setTemplate(personId: string, template: Float32Array): void {
-    this.templates.set(personId, template);
+    const rowIndex =
+      this.rowIndexes.get(personId) ?? this.freeRowIndexes.pop() ?? this.personIds.length;
+    this.matrix.setRow(rowIndex, template);
+    this.rowIndexes.set(personId, rowIndex);
+    this.personIds[rowIndex] = personId;
   }
 
   deleteTemplate(personId: string): void {
-    this.templates.delete(personId);
+    const rowIndex = this.rowIndexes.get(personId);
+    if (rowIndex === undefined) return;
+    this.rowIndexes.delete(personId);
+    this.freeRowIndexes.push(rowIndex);
   }
 
-  findNearest(probe: Float32Array): SearchResult {
-    const candidates: Candidate[] = [];
-    let runnerUpSimilarity = -Infinity;
-    this.templates.forEach((template, personId) => {
-      const cosineSimilarity = computeDotProduct(probe, template);
-      if (cosineSimilarity <= runnerUpSimilarity) return;
-      candidates[Math.min(candidates.length, 1)] = { personId, cosineSimilarity };
-      candidates.sort((first, second) => second.cosineSimilarity - first.cosineSimilarity);
-      runnerUpSimilarity = candidates[1]?.cosineSimilarity ?? -Infinity;
-    });
-    return { candidates, gallerySize: this.templates.size };
+  findNearest(probe: Float32Array, excludedPersonId = ''): SearchResult {
+    const excludedRowIndex = this.rowIndexes.get(excludedPersonId);
+    const rowIndexes = [...this.rowIndexes.values()].filter(
+      rowIndex => rowIndex !== excludedRowIndex,
+    );
+    if (rowIndexes.length === 0) return { candidates: [], gallerySize: 0 };
+    const candidates = this.matrix
+      .findNearestRows(probe, new Int32Array(rowIndexes), AMBIGUITY_MARGIN)
+      .slice(0, 2)
+      .map(({ rowIndex, cosineSimilarity }) => ({
+        personId: this.personIds[rowIndex],
+        cosineSimilarity,
+      }));
+    return { candidates, gallerySize: rowIndexes.length };
   }
 }

@@ -1,6 +1,6 @@
 import { type NotNull, type SelectQueryBuilder, sql } from 'kysely';
 import type { Context } from '../context';
-import { isInRange, isOneOf } from '../database/expressions';
+import { CHECKED_OUT_AT, isInRange, isOneOf } from '../database/expressions';
 import { type Paged, fetchPage } from '../database/pagination';
 import type { Tables } from '../database/schema';
 import { type EmployeeSummary, searchEmployees } from '../employees/employee-search';
@@ -8,11 +8,6 @@ import { type DateRange, toTimeRange } from '../local-time';
 import type { ListQuery } from '../office/urls';
 import { matchesSearch } from '../search-text';
 import { type DailyHours, type Shift, computeDailyHours, getShiftState } from './daily-hours';
-
-const CHECK_OUTS = sql`
-  from events as check_out
-  where check_out.shift_id = events.id and check_out.resolved_direction = 'out'
-`;
 
 export interface Timesheet {
   employees: Paged<EmployeeSummary>;
@@ -29,7 +24,7 @@ export function selectShifts(
     .innerJoin('people', 'people.id', 'events.personId')
     .select(['events.id', 'people.id as personId', 'code', 'name', 'occurredAt as startedAt'])
     .select(sql<boolean>`resolved_direction = 'in'`.as('hasCheckIn'))
-    .select(sql<Date | null>`(select min(check_out.occurred_at) ${CHECK_OUTS})`.as('checkedOutAt'))
+    .select(CHECKED_OUT_AT.as('checkedOutAt'))
     .whereRef('events.shiftId', '=', 'events.id')
     .where('people.subjectType', '=', 'employee')
     .where(isInRange('occurredAt', toTimeRange(range, settings.timeZone)))
@@ -42,16 +37,14 @@ export async function listIncompleteShifts(
   context: Context,
   filter: DateRange & { search?: string },
 ): Promise<Shift[]> {
-  const shifts = selectShifts(context, filter).where(matchesSearch(filter.search));
-  const candidates = await Promise.all([
-    shifts.where('resolvedDirection', '=', 'out').execute(),
-    shifts.where(sql<boolean>`not exists (select ${CHECK_OUTS})`).execute(),
-  ]);
+  const shifts = await selectShifts(context, filter)
+    .where('isUnpaired', '=', true)
+    .where(matchesSearch(filter.search))
+    .execute();
   const now = new Date();
-  return candidates
-    .flat()
-    .filter(shift => getShiftState(shift, now, context.settings.timeZone) !== 'still_in')
-    .sort((first, second) => first.startedAt.getTime() - second.startedAt.getTime());
+  return shifts.filter(
+    shift => getShiftState(shift, now, context.settings.timeZone) !== 'still_in',
+  );
 }
 
 /** Lists active employees, and inactive ones who have an event in `week`. */

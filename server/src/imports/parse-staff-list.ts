@@ -13,7 +13,8 @@ const CODE_HEADERS = [
   /^code$/,
   /^id$/,
 ];
-const NAME_HEADERS = [/^(full|employee|staff)name$/, /^name$/];
+const FULL_NAME_HEADERS = [/^(full|employee|staff)name$/];
+const NAME_HEADERS = [/^name$/];
 const FIRST_NAME_HEADERS = [/^(first|given|fore)name$/];
 const LAST_NAME_HEADERS = [/^(last|family|sur)name$/];
 
@@ -56,8 +57,9 @@ function findColumns(cells: string[]): Columns | undefined {
       .find(index => index >= 0);
   const codeIndex = findIndex(CODE_HEADERS);
   const nameIndexes = [
+    [findIndex(FULL_NAME_HEADERS)],
+    [findIndex(FIRST_NAME_HEADERS) ?? findIndex(NAME_HEADERS), findIndex(LAST_NAME_HEADERS)],
     [findIndex(NAME_HEADERS)],
-    [findIndex(FIRST_NAME_HEADERS), findIndex(LAST_NAME_HEADERS)],
   ].find(indexes => indexes.every(index => index !== undefined));
   return codeIndex !== undefined && nameIndexes ? { codeIndex, nameIndexes } : undefined;
 }
@@ -75,8 +77,10 @@ function findLayout(text: string): Layout {
 }
 
 function readRow(cells: string[], rowNumber: number, header: string[], layout: Layout): StaffRow {
-  // Spreadsheets keep a code's leading zeros as ="007" or '007.
-  const code = (cells[layout.codeIndex] ?? '').trim().replace(/^="(.*)"$|^'(\d+)$/, '$1$2');
+  // Spreadsheets keep a code's leading zeros as ="007" or '007, and may write 1001 as 1001.0.
+  const code = (cells[layout.codeIndex] ?? '')
+    .trim()
+    .replace(/^="(.*)"$|^'(\d+)$|^(\d+)[.,]00?$/, '$1$2$3');
   const name = layout.nameIndexes.map(index => cells[index] ?? '').join(' ');
   const hasExtraCells = cells.slice(header.length).some(cell => cell.trim());
   const problem = hasExtraCells

@@ -118,6 +118,7 @@ const EVENT_TABLES = sql`
     is_duplicate boolean not null default false,
     shift_id uuid,
     ends_overnight_shift boolean not null default false,
+    is_unpaired boolean not null default false,
     status text not null generated always as (
       case
         when is_void then 'void'
@@ -135,6 +136,8 @@ const EVENT_TABLES = sql`
   create index on events (shift_id, occurred_at) where resolved_direction = 'out';
   create index on events (decision, occurred_at) where decision is not null;
   create index on events (person_id, occurred_at) where ends_overnight_shift;
+  create index on events (occurred_at) where is_unpaired;
+  create index on events (status, occurred_at) where status <> 'counted';
 
   create table event_faces (
     event_id uuid primary key references events,
