@@ -11,7 +11,8 @@ function runChallenge(getPose, frameIntervalMs = 33) {
   const challenge = { ...createChallenge(getPose(0), 0), side: 'left' as const };
   for (let timeMs = frameIntervalMs; ; timeMs += frameIntervalMs) {
     const pose = getPose(timeMs);
-    const progress = advanceChallenge(challenge, pose, Math.abs(pose.yaw) <= 20, timeMs);
+    const frame = { pose, isPoseCertain: true, isCapturable: Math.abs(pose.yaw) <= 20 };
+    const progress = advanceChallenge(challenge, frame, timeMs);
     if (progress !== 'pending' && progress !== 'turned') return progress;
   }
 }

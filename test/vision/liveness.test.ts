@@ -1,5 +1,6 @@
 import { computeCosineSimilarity } from '@lintel/vision';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { loadSampleFrames } from '../support/sample-frames';
 import { openImage, renderImage, simulatePrint } from '../support/sample-images';
 import { loadMemoizedRunner } from '../support/sample-runner';
 import { CameraSession } from '../support/sample-session';
@@ -80,6 +81,28 @@ describe('head turn', () => {
       const outcome = await waitForOutcome();
       expect(outcome.kind).toBe('live');
       expect(outcome.livenessScore).toBeGreaterThanOrEqual(threshold);
+    },
+  );
+
+  test.each([
+    ['left', 0, 'live'],
+    ['right', 0.9, 'fake'],
+  ])(
+    "a recorded turn to the person's own left answers a prompt for %s",
+    async (side, random, kind) => {
+      vi.spyOn(Math, 'random').mockReturnValue(random);
+      onTestFinished(() => vi.restoreAllMocks());
+      // In the second frame the nose points to the right of the unmirrored image.
+      const [frontal] = await loadSampleFrames('personASecondVideo', 19.4);
+      const [turned] = await loadSampleFrames('personASecondVideo', 20.4);
+      const { session } = startSession(DOUBTFUL_LOGIT);
+      expect((await session.runPassiveCheck(frontal)).face.status.side).toBe(side);
+      const outcome = await session.playUntilOutcome([
+        [frontal, 300],
+        [turned, 300],
+        [frontal, 1000],
+      ]);
+      expect(outcome.kind).toBe(kind);
     },
   );
 

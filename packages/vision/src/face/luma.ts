@@ -5,8 +5,9 @@ export const RED_LUMA = 0.299;
 export const GREEN_LUMA = 0.587;
 export const BLUE_LUMA = 0.114;
 
-/** Leaves the central 80 × 80 pixels of the aligned crop, which hold no background. */
-const MARGIN_PIXELS = 16;
+// Sides of centred squares in the aligned crop. The smaller one never holds any background.
+const SHARPNESS_SIDE = 80;
+const BRIGHTNESS_SIDE = 56;
 
 /** Of the face's luma, which is in 0–255. */
 export interface LumaStatistics {
@@ -18,41 +19,55 @@ export interface LumaStatistics {
   sharpness: number;
 }
 
-export function measureLuma(alignedFace: Float32Array): LumaStatistics {
+function extractLuma(alignedFace: Float32Array, side: number): Float32Array {
   'worklet';
   const { inputSize, scale, offset } = MODEL_SPECS.embedding;
-  const side = inputSize - 2 * MARGIN_PIXELS;
+  const margin = (inputSize - side) / 2;
   const luma = new Float32Array(side * side);
-  let lumaSum = 0;
-  let lumaSquareSum = 0;
   for (let row = 0, index = 0; row < side; row++) {
-    let at = 3 * ((row + MARGIN_PIXELS) * inputSize + MARGIN_PIXELS);
+    let at = 3 * ((row + margin) * inputSize + margin);
     for (let column = 0; column < side; column++, index++, at += 3) {
       const value =
         BLUE_LUMA * alignedFace[at] +
         GREEN_LUMA * alignedFace[at + 1] +
         RED_LUMA * alignedFace[at + 2];
       luma[index] = (value - offset) / scale;
-      lumaSum += luma[index];
-      lumaSquareSum += luma[index] * luma[index];
     }
   }
+  return luma;
+}
+
+function computeLaplacian(luma: Float32Array, side: number): Float32Array {
+  'worklet';
+  const laplacian = new Float32Array((side - 2) ** 2);
+  for (let row = 1, index = 0; row < side - 1; row++) {
+    for (let at = row * side + 1; at < (row + 1) * side - 1; at++, index++) {
+      laplacian[index] =
+        luma[at - 1] + luma[at + 1] + luma[at - side] + luma[at + side] - 4 * luma[at];
+    }
+  }
+  return laplacian;
+}
+
+function computeMoments(values: Float32Array): { mean: number; variance: number } {
+  'worklet';
   let sum = 0;
   let squareSum = 0;
-  for (let row = 1; row < side - 1; row++) {
-    for (let at = row * side + 1; at < (row + 1) * side - 1; at++) {
-      const laplacian =
-        luma[at - 1] + luma[at + 1] + luma[at - side] + luma[at + side] - 4 * luma[at];
-      sum += laplacian;
-      squareSum += laplacian * laplacian;
-    }
+  for (let index = 0; index < values.length; index++) {
+    sum += values[index];
+    squareSum += values[index] * values[index];
   }
-  const count = (side - 2) ** 2;
-  const brightness = lumaSum / luma.length;
-  const deviation = Math.sqrt(Math.max(0, lumaSquareSum / luma.length - brightness ** 2));
+  const mean = sum / values.length;
+  return { mean, variance: Math.max(0, squareSum / values.length - mean * mean) };
+}
+
+export function measureLuma(alignedFace: Float32Array): LumaStatistics {
+  'worklet';
+  const { mean, variance } = computeMoments(extractLuma(alignedFace, BRIGHTNESS_SIDE));
+  const laplacian = computeLaplacian(extractLuma(alignedFace, SHARPNESS_SIDE), SHARPNESS_SIDE);
   return {
-    brightness,
-    highlight: brightness + 2 * deviation,
-    sharpness: squareSum / count - (sum / count) ** 2,
+    brightness: mean,
+    highlight: mean + 2 * Math.sqrt(variance),
+    sharpness: computeMoments(laplacian).variance,
   };
 }

@@ -6,7 +6,7 @@ export type QualityDefect = 'dark' | 'blurred' | 'uncertain';
 
 // Poor crops of different people have similar embeddings, so these limits prevent false matches.
 const MIN_DETECTION_SCORE = 0.7;
-const MIN_MESH_PRESENCE = 0.99;
+export const MIN_MESH_PRESENCE = 0.99;
 const MIN_SHARPNESS = 15;
 /** Low enough for dark skin in ordinary light. */
 const MIN_BRIGHTNESS = 30;

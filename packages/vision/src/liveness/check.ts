@@ -1,4 +1,5 @@
 // One attempt: passive samples, then a challenge unless they are conclusive.
+import { MIN_MESH_PRESENCE } from '../face/quality';
 import type { InferenceTask } from '../inference';
 import { isSameFace } from '../pipeline/identity';
 import { getEmbedding, type Observation } from '../pipeline/observation';
@@ -48,8 +49,9 @@ function* evaluateChallenge(
   nowMs: number,
 ): InferenceTask<CheckVerdict> {
   'worklet';
-  const { pose, guidance } = observation;
-  const progress = advanceChallenge(challenge, pose, guidance === null, nowMs);
+  const { pose, presence, guidance } = observation;
+  const frame = { pose, isPoseCertain: presence >= MIN_MESH_PRESENCE, isCapturable: !guidance };
+  const progress = advanceChallenge(challenge, frame, nowMs);
   if (progress === 'turned') {
     const similarity = computeCosineSimilarity(check.embedding, yield* getEmbedding(observation));
     return similarity >= TURNED_FACE_SIMILARITY ? 'pending' : 'interrupted';

@@ -28,7 +28,7 @@ const MAX_CREDIT = 5;
  */
 const CREDIT_BY_HIGHLIGHT_RATIO: Knot[] = [
   [1, 1],
-  [1.3, 0],
+  [1.5, 0],
 ];
 /** By the face's share of the frame's short side: a picture held close hides its own edges. */
 const CREDIT_BY_FACE_SIZE: Knot[] = [

@@ -4,7 +4,7 @@ import type { LivenessSample } from './passive';
 /** Below this mean logit a face is a fake without a challenge. */
 const CLEARLY_FAKE_LOGIT = -6.5;
 /** The evidence that reaches the recommended threshold of 0.80. */
-const CLEARLY_LIVE_EVIDENCE = 5.5;
+const CLEARLY_LIVE_EVIDENCE = 5.75;
 /** A passed challenge lifts any face that is not clearly fake above 0.80, and most to 0.99. */
 const CHALLENGE_EVIDENCE = 14;
 /** A logit this far below the mean shows something other than what earned that mean. */

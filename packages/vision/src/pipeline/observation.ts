@@ -22,6 +22,7 @@ export interface Observation {
   track: Track;
   /** False when the mesh found no face at the detection; `pose` then has no meaning. */
   hasMesh: boolean;
+  presence: number;
   pose: HeadPose;
   luma: LumaStatistics;
   defect: QualityDefect | null;
@@ -62,6 +63,7 @@ export function* observeFace(
     source,
     track,
     hasMesh,
+    presence: mesh.presence,
     pose,
     luma,
     defect,

@@ -8,7 +8,7 @@ export const MAX_ADAPTIVE_ZOOM = 2;
 /** The adaptive zoom enlarges a smaller face to this fraction of the preview's width. */
 const TARGET_FACE_WIDTH = 0.27;
 /** Face widths to keep between a face's centre and the preview's edges. */
-const EDGE_CLEARANCE = 0.75;
+const EDGE_CLEARANCE = 0.6;
 /** A smaller relative change of the ideal zoom is ignored, so that jitter does not move it. */
 const ZOOM_DEADBAND = 0.1;
 const ZOOM_TIME_CONSTANT_MS = 110;
