@@ -5,7 +5,8 @@ function describeError(error: NodeJS.ErrnoException): string {
   if (error instanceof ZodError) {
     return error.issues.map(issue => `${issue.path.join('.')}: ${issue.message}`).join('\n');
   }
-  return isDatabaseUnavailable(error)
+  // Standard output raises EPIPE too, when its reader has ended.
+  return isDatabaseUnavailable(error) && error.code !== 'EPIPE'
     ? `Cannot reach the database at DATABASE_URL: ${error.message || error.code}`
     : error.message;
 }

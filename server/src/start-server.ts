@@ -1,9 +1,10 @@
 import { type Context, closeContext, openContext } from './context';
+import { recordTimeZone } from './database/recorded-time-zone';
 import { createApp } from './http/create-app';
 import { scheduleRetention } from './retention';
 import type { Settings } from './settings';
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   context: Context;
   /** Finishes the requests in progress, then disconnects. */
@@ -15,6 +16,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
   try {
     const app = await createApp(context);
     await context.gallery.loadIndexes(context.database);
+    await recordTimeZone(context.database, settings.timeZone);
     const url = await app.listen({ port: settings.port, host: settings.host });
     app.log.info({ timeZone: settings.timeZone }, 'server started');
     const stopRetention = scheduleRetention(context, app.log);

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { sendKioskRequest } from '../support/server-kiosk-client';
 import { createSignedInClient, parseCsv } from '../support/server-office-client';
+import { runAdminCommand } from '../support/server-process';
 import {
   GUEST_PARTS,
   SPECIAL_PARTS,
@@ -90,7 +91,7 @@ test("users' text stays text in a spreadsheet", async () => {
   });
 });
 
-test('the command line exports employees and guests, and each format keeps leading zeros', async () => {
+test("the command line exports everyone in the server's time zone, and codes keep their zeros", async () => {
   const embedding = createStranger();
   await server.enrollEmbedding('007', 'James', embedding);
   await capture(server, embedding, getTime(10, '08:00'));
@@ -101,7 +102,7 @@ test('the command line exports employees and guests, and each format keeps leadi
     company: 'Northwind',
   });
 
-  const { stdout, stderr } = await server.runAdmin([
+  const { stdout, stderr } = await runAdminCommand({ ...server.environment, TIME_ZONE: '' }, [
     'export-attendance',
     '--from',
     getDate(10),

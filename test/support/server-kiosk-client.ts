@@ -33,7 +33,7 @@ export async function sendKioskRequest(
  * The form of a live employee capture, overridden by `parts`. An undefined part is omitted, a Buffer
  * becomes a file, and any other value that is not a string is sent as JSON.
  */
-export async function createCaptureForm(parts: Record<string, unknown>): Promise<FormData> {
+async function createCaptureForm(parts: Record<string, unknown>): Promise<FormData> {
   const form = new FormData();
   const defaults = {
     id: randomUUID(),

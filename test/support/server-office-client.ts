@@ -9,7 +9,7 @@ const HTML_ENTITIES: Record<string, string> = {
   '#x27': "'",
 };
 
-export type FormFields = Record<string, string | File | (string | File)[]>;
+type FormFields = Record<string, string | File | (string | File)[]>;
 
 export function parseCsv(text: string) {
   return Papa.parse<Record<string, string>>(text, { header: true, skipEmptyLines: true }).data;

@@ -40,7 +40,7 @@ export function joinEvents(database: Database): EventQuery<object> {
     .leftJoin('kiosks', 'kiosks.id', 'events.kioskId');
 }
 
-export function selectEvents(database: Database): EventQuery<EventRecord> {
+function selectEvents(database: Database): EventQuery<EventRecord> {
   return joinEvents(database)
     .selectAll('events')
     .select([

@@ -12,7 +12,7 @@ export interface TimelinePolicy {
   minEventIntervalSec: number;
 }
 
-export interface TimelineEvent {
+interface TimelineEvent {
   id: string;
   occurredAt: Date;
   direction: Direction;

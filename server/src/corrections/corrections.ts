@@ -62,7 +62,8 @@ export function correctEvent(
   return runWithEditingLock(context, async transaction => {
     const event = await getUnchangedEvent(transaction.database, request);
     await resolveReviewItems(transaction.database, request, correction.action);
-    await applyChange(transaction, event, correction, request);
+    const isVoid = event.isVoid && correction.action !== 'assigned';
+    await applyChange(transaction, event, { isVoid, ...correction }, request);
     const changesOwner = correction.action === 'assigned' && correction.personId !== event.personId;
     if (changesOwner || correction.action === 'voided') await releaseFace(transaction, event);
     if (changesOwner) await reopenDecision(transaction, event.id, request.userEmail);

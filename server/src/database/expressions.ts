@@ -17,8 +17,3 @@ export function isInRange(column: string, { start, end }: TimeRange): RawBuilder
   const time = sql.ref(column);
   return sql`(${time} >= ${start ?? '-infinity'} and ${time} < ${end ?? 'infinity'})`;
 }
-
-/** Unlike IN, this accepts an empty list. */
-export function isOneOf(column: string, values: string[]): RawBuilder<boolean> {
-  return sql`${sql.ref(column)} = any (${values})`;
-}

@@ -180,6 +180,7 @@ export interface ReviewItemsTable {
 }
 
 export interface Tables {
+  serverSettings: { name: string; value: string };
   kiosks: KiosksTable;
   users: UsersTable;
   userSessions: UserSessionsTable;

@@ -67,12 +67,12 @@ export async function createEmployee(
 export async function updateEmployee(
   transaction: Database,
   id: string,
-  { code, name }: EmployeeDetails,
+  { code, name, consentDate }: EmployeeDetails & { consentDate?: string },
 ): Promise<void> {
   await assertCodeIsFree(transaction, code, id);
   await transaction
     .updateTable('people')
-    .set({ code, name, searchText: toSearchText(name, code) })
+    .set({ code, name, consentDate, searchText: toSearchText(name, code) })
     .where('id', '=', id)
     .where('subjectType', '=', 'employee')
     .execute();

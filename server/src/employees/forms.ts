@@ -25,6 +25,10 @@ const newEmployeeFormSchema = employeeDetailsSchema.extend({
   capture: eventVersionSchema.optional(),
 });
 
+// The consent date is in the photo form until it is recorded, and in the details form from then on.
+const photosFormSchema = consentFormSchema.partial();
+const detailsFormSchema = employeeDetailsSchema.extend(photosFormSchema.shape);
+
 const activationFormSchema = z.object({ isActive: z.stringbool() });
 
 function extractUploadedFaces(context: Context, request: FastifyRequest): Promise<Face[]> {
@@ -60,7 +64,7 @@ export async function submitDetails(
   request: FastifyRequest,
 ): Promise<FormOutcome> {
   const id = getIdParameter(request);
-  const details = employeeDetailsSchema.parse(request.body);
+  const details = detailsFormSchema.parse(request.body);
   await runInTransaction(context, ({ database }) => updateEmployee(database, id, details));
   return reportSuccess('The details were saved.');
 }
@@ -78,7 +82,7 @@ export async function submitPhotos(
   context: Context,
   request: FastifyRequest,
 ): Promise<FormOutcome> {
-  const { consentDate } = consentFormSchema.parse(request.body);
+  const { consentDate } = photosFormSchema.parse(request.body);
   const faces = await extractUploadedFaces(context, request);
   if (faces.length === 0) throw new RefusalError('Choose at least one photo.', 'photos');
   await enrollFaces(context, getIdParameter(request), faces, consentDate);

@@ -6,7 +6,7 @@ import { TemplateIndex } from './template-index';
 
 const LOAD_BATCH_SIZE = 1000;
 
-export type TemplateIndexes = Record<SubjectType, TemplateIndex>;
+type TemplateIndexes = Record<SubjectType, TemplateIndex>;
 
 /** An in-memory copy of the `templates` table that follows it by revision. */
 export class Gallery {

@@ -12,7 +12,7 @@ interface Block {
   tailNorms: Float32Array;
 }
 
-export interface RowSimilarity {
+interface RowSimilarity {
   rowIndex: number;
   cosineSimilarity: number;
 }

@@ -1,6 +1,6 @@
 import { type NotNull, type SelectQueryBuilder, sql } from 'kysely';
 import type { Context } from '../context';
-import { CHECKED_OUT_AT, isInRange, isOneOf } from '../database/expressions';
+import { CHECKED_OUT_AT, isInRange } from '../database/expressions';
 import { type Paged, fetchPage } from '../database/pagination';
 import type { Tables } from '../database/schema';
 import { type EmployeeSummary, searchEmployees } from '../employees/employee-search';
@@ -62,7 +62,7 @@ export async function loadTimesheet(
   );
   const employeeIds = employees.rows.map(employee => employee.id);
   const shifts = await selectShifts(context, week)
-    .where(isOneOf('personId', employeeIds))
+    .where(sql<boolean>`person_id = any (${employeeIds})`)
     .execute();
   return { employees, days: computeDailyHours(shifts, new Date(), context.settings.timeZone) };
 }

@@ -20,7 +20,7 @@ interface Capture extends CaptureTimes {
   personId: string | null;
 }
 
-export interface Finding {
+interface Finding {
   kind: ReviewKind;
   candidateIds?: string[];
 }

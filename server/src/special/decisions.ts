@@ -4,7 +4,7 @@ import type { EventVersion } from '../corrections/event-version';
 import type { Decision } from '../database/schema';
 import { RefusalError, getRefusalMessage } from '../errors';
 
-export interface DecisionResult {
+interface DecisionResult {
   decidedCount: number;
   refusals: string[];
 }

@@ -1,6 +1,11 @@
 import { type Kysely, sql } from 'kysely';
 
-const ACCESS_TABLES = sql`
+const ADMINISTRATION_TABLES = sql`
+  create table server_settings (
+    name text primary key,
+    value text not null
+  );
+
   create table kiosks (
     id uuid primary key,
     name text not null,
@@ -179,7 +184,7 @@ const EVENT_TABLES = sql`
 `;
 
 export async function up(database: Kysely<unknown>): Promise<void> {
-  for (const statements of [ACCESS_TABLES, PEOPLE_TABLES, EVENT_TABLES]) {
+  for (const statements of [ADMINISTRATION_TABLES, PEOPLE_TABLES, EVENT_TABLES]) {
     await statements.execute(database);
   }
 }

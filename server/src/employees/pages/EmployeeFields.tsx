@@ -43,14 +43,12 @@ export function DetailFields(): ReactNode {
 interface PhotoFormProps {
   action: string;
   className: string;
-  /** Today by default. */
-  consentDate?: string | null;
   children: ReactNode;
 }
 
-export function PhotoForm({ consentDate, ...props }: PhotoFormProps): ReactNode {
+export function PhotoForm(props: PhotoFormProps): ReactNode {
   const { timeZone } = usePage();
-  const values = { consentDate: consentDate ?? toLocalDate(new Date(), timeZone) };
+  const values = { consentDate: toLocalDate(new Date(), timeZone) };
   return <Form {...props} encType="multipart/form-data" values={values} />;
 }
 

@@ -58,13 +58,9 @@ function FaceDataCard(props: EmployeePageProps): ReactNode {
   return (
     <Card title="Face data">
       <PhotoList {...props} />
-      <PhotoForm
-        action={`${getEmployeeUrl(id)}/photos`}
-        consentDate={consentDate}
-        className="stack"
-      >
+      <PhotoForm action={`${getEmployeeUrl(id)}/photos`} className="stack">
         <PhotosField hint="Two or three photos from the front work best." />
-        <ConsentField />
+        {!consentDate && <ConsentField />}
         <div className="row">
           <Button data-busy-label="Checking…">Add photos</Button>
           <CaptureListLink />
@@ -79,6 +75,7 @@ function DetailsCard({ employee }: EmployeePageProps): ReactNode {
     <Card title="Details">
       <Form action={getEmployeeUrl(employee.id)} values={employee} className="stack">
         <DetailFields />
+        {employee.consentDate && <ConsentField />}
         <div>
           <Button variant="primary">Save</Button>
         </div>

@@ -24,9 +24,8 @@
     scale: 0.97;
   }
 
-  &:disabled {
-    opacity: 0.45;
-    pointer-events: none;
+  [aria-busy='true'] & {
+    cursor: progress;
   }
 
   &.primary {

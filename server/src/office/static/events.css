@@ -51,7 +51,7 @@
 }
 
 .event-summary {
-  flex: 1 1 24rem;
+  flex: 999 1 24rem;
 
   > .stack {
     flex: 1 1 13rem;
@@ -98,7 +98,7 @@ blockquote {
 }
 
 .shift {
-  flex: 0 1 clamp(16rem, 23vw, 20rem);
+  flex: 1 1 clamp(16rem, 23vw, 20rem);
   padding: 12px 8px 8px;
   border-radius: var(--field-radius);
   background: var(--row);
@@ -151,7 +151,11 @@ blockquote {
   border-radius: var(--card-radius);
 
   .checkbox {
-    min-width: 8.5rem;
+    min-width: 7.5rem;
+  }
+
+  .field {
+    flex-basis: 7rem;
   }
 }
 

@@ -200,3 +200,10 @@ main {
     align-items: center;
   }
 }
+
+@media (max-width: 719px) {
+  .sidebar nav a {
+    padding-inline: 6px;
+    font-size: 0.8125rem;
+  }
+}

@@ -48,18 +48,24 @@ function scheduleRefresh() {
   }, REFRESH_INTERVAL_MS);
 }
 
-/** Shows that a slow form is being sent, and keeps it from being sent twice. */
-function enhanceSlowButton(button) {
-  const label = button.textContent;
-  button.form.addEventListener('submit', () => {
-    Object.assign(button, { disabled: true, textContent: button.dataset.busyLabel });
+/** Keeps a double click from posting twice, and shows that a slow form is being sent. */
+function enhancePostForm(form) {
+  const button = form.querySelector('[data-busy-label]');
+  const label = button?.textContent;
+  const setBusy = isBusy => {
+    form.ariaBusy = String(isBusy);
+    if (button) button.textContent = isBusy ? button.dataset.busyLabel : label;
+  };
+  form.addEventListener('submit', event => {
+    if (form.ariaBusy === 'true') event.preventDefault();
+    setBusy(true);
   });
-  addEventListener('pageshow', () =>
-    Object.assign(button, { disabled: false, textContent: label }),
-  );
+  // The user came back to the page, or stopped the request.
+  addEventListener('pageshow', event => event.persisted && setBusy(false));
+  window.navigation?.addEventListener('navigateerror', () => setBusy(false));
 }
 
 document.querySelectorAll('[data-suggestions-url]').forEach(enhanceEmployeeField);
 document.querySelectorAll('[data-select-all]').forEach(enhanceSelection);
-document.querySelectorAll('[data-busy-label]').forEach(enhanceSlowButton);
+document.querySelectorAll('form[method=post]').forEach(enhancePostForm);
 scheduleRefresh();

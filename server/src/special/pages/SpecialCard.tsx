@@ -16,9 +16,7 @@ import { CommentField, SelectionCheckbox } from './SelectionBar';
 
 function DeclineWarning({ effect }: { effect: DeclineEffect }): ReactNode {
   if (effect.kind === 'removes_check_out') {
-    return (
-      <p className="caption">If declined, the shift counts no hours until you add a check-out.</p>
-    );
+    return <p className="caption">If declined, the shift needs another check-out to count.</p>;
   }
   const { occurredAt, resolvedDirection } = effect.changedEvent;
   return (
