@@ -62,7 +62,7 @@ const PORTRAITS = {
 } as const;
 
 export type SampleName = keyof typeof SAMPLE_SOURCES | keyof typeof PORTRAITS;
-export type SamplePaths = Record<SampleName, string>;
+type SamplePaths = Record<SampleName, string>;
 
 /** Downloads and verifies the sample media unless it is intact, and returns absolute paths. */
 export async function prepareSamples(): Promise<SamplePaths> {

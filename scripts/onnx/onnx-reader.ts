@@ -46,7 +46,7 @@ interface OnnxValueInfo {
   type: { tensorType: { shape: { dim: { dimValue?: number }[] } } };
 }
 
-export interface OnnxGraph {
+interface OnnxGraph {
   node: OnnxNode[];
   initializer: { name: string; dims: number[]; dataType: number; rawData?: Uint8Array }[];
   input: OnnxValueInfo[];

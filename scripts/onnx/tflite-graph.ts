@@ -23,7 +23,7 @@ export interface TfliteTensor {
 }
 
 /** The options tables of convolution and pooling: a padding byte, then int32 fields. */
-export interface WindowOptions {
+interface WindowOptions {
   padding: number;
   /** In schema order: stride_w, stride_h, then depth_multiplier or the filter size. */
   integerFields: number[];

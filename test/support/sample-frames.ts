@@ -12,9 +12,9 @@ import { writeFileAtomically } from '../../scripts/package-files';
 import { findChromium } from './chromium';
 import { readImage } from './sample-images';
 
-export type SampleVideoName = Extract<SampleName, `${string}Video`>;
+type SampleVideoName = Extract<SampleName, `${string}Video`>;
 
-export const SAMPLE_FRAMES_PER_SEC = 25;
+const SAMPLE_FRAMES_PER_SEC = 25;
 const FRAMES_DIRECTORY = join(SAMPLES_DIRECTORY, 'frames');
 
 /** Runs in the page. Returns a base64 PNG for each time. */

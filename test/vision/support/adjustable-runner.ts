@@ -2,7 +2,7 @@ import type { ModelRunner } from '@lintel/inference';
 import { type InferenceTask, MODEL_SPECS } from '@lintel/vision';
 
 /** No sample turns its head or has a doubtful score, so both are simulated in the outputs. */
-export interface OutputAdjustment {
+interface OutputAdjustment {
   /** Degrees towards the person's own left. */
   yaw: number;
   /** Replaces the liveness model's log odds. */

@@ -40,7 +40,7 @@ interface ChallengeFrame {
 }
 
 /** `turned` is reported once, for the frame that completes the turn. */
-export type ChallengeProgress = 'pending' | 'turned' | 'passed' | 'timed_out' | 'wrong_motion';
+type ChallengeProgress = 'pending' | 'turned' | 'passed' | 'timed_out' | 'wrong_motion';
 
 export function createChallenge(initialPose: HeadPose, nowMs: number): Challenge {
   'worklet';

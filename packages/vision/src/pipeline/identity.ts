@@ -3,7 +3,7 @@ import { computeCosineSimilarity, normalizeEmbedding } from '../recognition/embe
 import type { Track, Tracker } from './tracks';
 
 /** Good frames of one person at one camera lie well above this, and different people below. */
-const SAME_FACE_SIMILARITY = 0.5;
+const SAME_FACE_SIMILARITY = 0.55;
 /** Weight of a new embedding in a template. Small, so that a cross-fade cannot drag it along. */
 const TEMPLATE_UPDATE_WEIGHT = 0.1;
 
