@@ -16,14 +16,13 @@ const STROKE_WIDTH = 8;
 /** A dark edge keeps the stroke visible on a wall of its own colour. */
 const OUTLINE_WIDTH = 3;
 const CORNER_RADIUS = 32;
-const CORNER_SIZE = 56;
+const CORNER_SIZE = '20%';
 const COLOR_TRANSITION = { duration: 100 };
 const ICONS = { searching: ScanFace, checking: Hourglass, accepted: Check, rejected: X };
 
-/** The four corner brackets, each grown by `spread` on every side. */
+/** The four corner brackets, with a stroke that is wider by `spread` on both edges. */
 function createCorners(spread: number): ViewStyle[] {
   const [width, radius] = [STROKE_WIDTH + 2 * spread, CORNER_RADIUS + spread];
-  const size = CORNER_SIZE + 2 * spread;
   const top = { top: -spread, borderTopWidth: width };
   const bottom = { bottom: -spread, borderBottomWidth: width };
   const left = { left: -spread, borderLeftWidth: width };
@@ -33,7 +32,7 @@ function createCorners(spread: number): ViewStyle[] {
     { ...top, ...right, borderTopRightRadius: radius },
     { ...bottom, ...left, borderBottomLeftRadius: radius },
     { ...bottom, ...right, borderBottomRightRadius: radius },
-  ].map(corner => ({ ...corner, position: 'absolute', width: size, height: size }));
+  ].map(corner => ({ ...corner, position: 'absolute', width: CORNER_SIZE, height: CORNER_SIZE }));
 }
 
 const STROKE_CORNERS = createCorners(0);

@@ -69,7 +69,7 @@ export function TrialCamera({ onAnalysis }: TrialCameraProps): ReactElement {
         />
       </View>
       <ThemedText variant="heading" isCentered aria-live="polite">
-        {t(outcomeKind === 'fake' ? 'result.fake' : `prompt.${prompt}`)}
+        {t(outcomeKind ? `result.${outcomeKind}` : `prompt.${prompt}`)}
       </ThemedText>
     </>
   );

@@ -17,7 +17,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ThemedIcon, ThemedText } from '../../components';
 import { useCaptureState, useKioskScale } from '../../hooks';
-import type { Prompt } from '../../services/capture';
+import { getRecordedName, type Prompt } from '../../services/capture';
 import { RADIUS, SPACING, usePalette } from '../../themes';
 
 const ICONS: Record<Prompt, LucideIcon> = {
@@ -44,6 +44,7 @@ export function PromptPill(): ReactElement {
   const { scrim, warning } = usePalette();
   const kioskScale = useKioskScale();
   const prompt = useCaptureState(state => state.prompt);
+  const recordedName = useCaptureState(getRecordedName);
   const isTurn = prompt === 'turn_left' || prompt === 'turn_right';
   const color = isTurn ? 'background' : 'text';
   const scale = prompt === 'idle' ? 0.8 * kioskScale : kioskScale;
@@ -58,9 +59,16 @@ export function PromptPill(): ReactElement {
           ]}
         >
           <ThemedIcon icon={ICONS[prompt]} color={color} size={(isTurn ? 88 : 52) * scale} />
-          <ThemedText variant="prompt" color={color} scale={scale} isCentered style={styles.text}>
-            {t(`prompt.${prompt}`)}
-          </ThemedText>
+          <View style={styles.text}>
+            <ThemedText variant="prompt" color={color} scale={scale} isCentered>
+              {t(`prompt.${prompt}`)}
+            </ThemedText>
+            {recordedName !== null && (
+              <ThemedText variant="lead" scale={1.15 * scale} numberOfLines={1} isCentered>
+                {recordedName}
+              </ThemedText>
+            )}
+          </View>
         </View>
       )}
     </View>

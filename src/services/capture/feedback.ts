@@ -49,6 +49,11 @@ export function getFrameState(state: CaptureState): FrameState {
   return getFeedback(state).frameState;
 }
 
+/** Who "Already recorded" refers to, so that a look-alike who inherits the track can tell. */
+export function getRecordedName(state: CaptureState): string | null {
+  return (state.prompt === 'already_recorded' && findActiveHold(state)?.recordedFace?.name) || null;
+}
+
 function getTargetPrompt(state: CaptureState): Prompt | null {
   const { face, overlay, waitingResults } = state;
   if (state.nowMs < state.fakePauseUntilMs) return 'fake_pause';

@@ -18,11 +18,9 @@ export function advanceOverlay(state: CaptureState): void {
   if (state.overlay) {
     const shownMs = state.nowMs - state.overlay.shownAtMs;
     if (shownMs < MIN_OVERLAY_DURATION_MS) return;
-    // The next person must attend to the arrow, not take this result for theirs and leave.
-    const isNextPersonChallenged =
-      state.face?.status.phase === 'challenge' &&
-      isAnotherPersonInView(state, state.overlay.result);
-    if (shownMs >= OVERLAY_DURATION_MS || isNextPersonChallenged) state.overlay = null;
+    // Whoever is asked to turn must attend to the arrow, not take this result for theirs and leave.
+    const isChallenged = state.face?.status.phase === 'challenge';
+    if (shownMs >= OVERLAY_DURATION_MS || isChallenged) state.overlay = null;
   }
   if (state.waitingResults.length === 0) return;
   const [result] = state.waitingResults.splice(0, 1);

@@ -63,7 +63,7 @@ test('a line: the nearer of two, the next in the same position, and one who ling
   expect((x + width / 2) / page.viewportSize().width).toBeGreaterThan(0.53);
 
   await kiosk.capture('personA', PERSON_A);
-  await expect(kiosk.prompt).toHaveText('Already recorded');
+  await expect(kiosk.prompt).toHaveText(`Already recorded${PERSON_A}`);
   expect(backend.listEvents()).toMatchObject([{ name: PERSON_B }, { name: PERSON_A }]);
 });
 

@@ -7,13 +7,14 @@ declare global {
 /** Runs in the page. Records what was shown and played, since a test could miss a brief state. */
 export function recordKioskHistory() {
   window.kioskHistory = [];
-  const lastTexts: Record<string, string> = {};
+  const lastTexts = new WeakMap<Element, string>();
   new MutationObserver(() => {
     for (const source of ['face-frame', 'prompt', 'result', 'notice']) {
-      const text = document.querySelector(`[data-testid="${source}"]`)?.textContent ?? '';
-      if (text && text !== lastTexts[source])
-        window.kioskHistory.push({ source, text, epochMs: Date.now() });
-      lastTexts[source] = text;
+      const element = document.querySelector(`[data-testid="${source}"]`);
+      const text = element?.textContent ?? '';
+      if (!element || text === lastTexts.get(element)) continue;
+      lastTexts.set(element, text);
+      if (text) window.kioskHistory.push({ source, text, epochMs: Date.now() });
     }
   }).observe(document, { subtree: true, childList: true, characterData: true });
   const { play } = HTMLAudioElement.prototype;
