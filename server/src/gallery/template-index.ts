@@ -15,6 +15,8 @@ export class TemplateIndex {
   private readonly rowIndexes = new Map<string, number>();
   private readonly personIds: string[] = [];
   private readonly freeRowIndexes: number[] = [];
+  /** The values of `rowIndexes`, cached between changes. */
+  private usedRowIndexes?: Int32Array;
 
   setTemplate(personId: string, template: Float32Array): void {
     const rowIndex =
@@ -22,6 +24,7 @@ export class TemplateIndex {
     this.matrix.setRow(rowIndex, template);
     this.rowIndexes.set(personId, rowIndex);
     this.personIds[rowIndex] = personId;
+    this.usedRowIndexes = undefined;
   }
 
   deleteTemplate(personId: string): void {
@@ -29,16 +32,16 @@ export class TemplateIndex {
     if (rowIndex === undefined) return;
     this.rowIndexes.delete(personId);
     this.freeRowIndexes.push(rowIndex);
+    this.usedRowIndexes = undefined;
   }
 
   findNearest(probe: Float32Array, excludedPersonId = ''): SearchResult {
     const excludedRowIndex = this.rowIndexes.get(excludedPersonId);
-    const rowIndexes = [...this.rowIndexes.values()].filter(
-      rowIndex => rowIndex !== excludedRowIndex,
-    );
+    let rowIndexes = (this.usedRowIndexes ??= new Int32Array(this.rowIndexes.values()));
+    if (excludedPersonId) rowIndexes = rowIndexes.filter(rowIndex => rowIndex !== excludedRowIndex);
     if (rowIndexes.length === 0) return { candidates: [], gallerySize: 0 };
     const candidates = this.matrix
-      .findNearestRows(probe, new Int32Array(rowIndexes), AMBIGUITY_MARGIN)
+      .findNearestRows(probe, rowIndexes, AMBIGUITY_MARGIN)
       .slice(0, 2)
       .map(({ rowIndex, cosineSimilarity }) => ({
         personId: this.personIds[rowIndex],

@@ -17,15 +17,16 @@ interface RowSimilarity {
   cosineSimilarity: number;
 }
 
-function multiplyBlock(probeValues: Float32Array, values: Float32Array, rowIndex: number): number {
-  const offset = rowIndex * BLOCK_LENGTH;
+/** Unrolled, and summed in pairs, so that the processor overlaps the additions. */
+function multiplyBlock(probe: Float32Array, values: Float32Array, rowIndex: number): number {
+  const { length } = probe;
   let sum = 0;
-  for (let index = 0; index < BLOCK_LENGTH; index += 4) {
-    sum +=
-      probeValues[index] * values[offset + index] +
-      probeValues[index + 1] * values[offset + index + 1] +
-      probeValues[index + 2] * values[offset + index + 2] +
-      probeValues[index + 3] * values[offset + index + 3];
+  for (let index = 0, offset = rowIndex * length; index < length; index += 8, offset += 8) {
+    const sum0 = probe[index] * values[offset] + probe[index + 1] * values[offset + 1];
+    const sum1 = probe[index + 2] * values[offset + 2] + probe[index + 3] * values[offset + 3];
+    const sum2 = probe[index + 4] * values[offset + 4] + probe[index + 5] * values[offset + 5];
+    const sum3 = probe[index + 6] * values[offset + 6] + probe[index + 7] * values[offset + 7];
+    sum += sum0 + sum1 + (sum2 + sum3);
   }
   return sum;
 }

@@ -72,7 +72,7 @@ export async function seedSampleCompany(server: TestServer) {
   await sendKioskRequest(server, 'POST', '/reports', report);
   await capture(3, getTime(2, '21:58'));
   await capture(3, getTime(1, '06:04'));
-  await capture(4, '2010-01-01T00:03:00Z', { sentAt: '2010-01-01T00:33:00Z' });
+  await capture(4, '2010-01-01T00:03:00Z', { sentAt: '2010-01-01T01:03:00Z' });
 
   const { guestId } = await capture(GUEST_INDEX, DateTime.now().toISO(), { subjectType: 'guest' });
   await sendKioskRequest(server, 'PATCH', `/guests/${guestId}`, {
@@ -82,5 +82,5 @@ export async function seedSampleCompany(server: TestServer) {
     hostEmployee: 'Amara Okafor',
     purpose: 'Annual audit',
   });
-  await capture(2, DateTime.now().toISO(), { subjectType: 'guest' });
+  await capture(2, DateTime.now().toISO(), { subjectType: 'guest', direction: 'in' });
 }
