@@ -8,6 +8,7 @@ import {
   composeScene,
   emptyScene,
   listOutcomes,
+  listPhases,
   placeA,
   placeB,
   sceneA,
@@ -72,6 +73,24 @@ test('another person at the same position gets a new track within 300 ms, with n
   expect(face.trackId).toBe(2);
   expect(face.status.phase).not.toBe('tracking');
   expect(trackIds.toSorted()).toEqual([1, 2]);
+});
+
+test('after a gap, a face counts as the recorded person only once it is identified', async () => {
+  const session = await startAfterRecordingA();
+  await session.showFrames(emptyScene, 500);
+  const blurredScene = await renderImage(openImage(sceneBAtPositionOfA).blur(6));
+  const analyses = [
+    ...(await session.showFrames(blurredScene, 500)),
+    ...(await session.showFrames(sceneBAtPositionOfA, 150)),
+  ];
+  expect(listPhases(analyses)).not.toContain('tracking');
+  expect(analyses.at(-1).face.trackId).toBe(2);
+});
+
+test("the next person at the same position does not keep the previous one's track alive", async () => {
+  const session = await startAfterRecordingA();
+  await session.showFrames(emptyScene, 1500);
+  expect((await session.showFrames(sceneBAtPositionOfA, 700)).at(-1).trackIds).toEqual([2]);
 });
 
 test('a person hidden behind a passer-by gets their track back', async () => {

@@ -14,8 +14,9 @@ export function isHoldActive(state: CaptureState, hold: Hold): boolean {
   return state.nowMs < hold.untilMs || (hold.status !== 'retrying' && !isReleased(state, hold));
 }
 
-/** The hold that applies to the face in view. */
+/** The hold that applies to the face in view, unless the pipeline has yet to see whose it is. */
 export function findActiveHold(state: CaptureState): Hold | undefined {
+  if (state.face?.status.phase === 'positioning') return undefined;
   const hold = findHold(state, state.face?.trackId ?? null);
   return hold && isHoldActive(state, hold) ? hold : undefined;
 }

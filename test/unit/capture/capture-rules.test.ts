@@ -33,6 +33,14 @@ describe('one person', () => {
     expect(kiosk.getCapture().prompt).toBe('already_recorded');
   });
 
+  test('an unidentified face in their track is not told that it is recorded', async () => {
+    await kiosk.show('Ada', 5000);
+    const face = { trackId: 1, status: { phase: 'positioning', guidance: 'look_at_screen' } };
+    kiosk.store.dispatch(handleFrameAnalysis({ trackIds: [1], face, outcome: null }));
+    expect(getFrameState(kiosk.getCapture())).toBe('searching');
+    expect(kiosk.getCapture().prompt).toBe('look_at_screen');
+  });
+
   test('coming back within the cooldown sends nothing, even when they then linger', async () => {
     await kiosk.show('Ada');
     await kiosk.show(null, 4000);

@@ -168,12 +168,18 @@ export function* advanceCapture(
 ): InferenceTask<CaptureStep> {
   'worklet';
   const { track, guidance } = observation;
+  const positioningStep: CaptureStep = {
+    status: { phase: 'positioning', guidance },
+    outcome: null,
+  };
   if (isIdentificationDue(state, observation, control)) {
     identifyTrack(state, track, yield* getEmbedding(observation));
   }
   if (!isCaptureAllowed(state, track.id, control)) {
     cancelCheck(state);
-    return { status: { phase: 'tracking' }, outcome: null };
+    // The exclusion may be meant for whoever stood here before.
+    const isUnconfirmed = control.isCaptureEnabled && track.unconfirmedSinceMs !== null;
+    return isUnconfirmed ? positioningStep : { status: { phase: 'tracking' }, outcome: null };
   }
   if (state.check && !canContinueCheck(state.check, observation, control.sequence))
     cancelCheck(state);
@@ -181,12 +187,12 @@ export function* advanceCapture(
   state.check = check;
   const refusal = yield* refusePoorFake(state, observation, control.sequence);
   if (refusal) return { status: { phase: 'checking' }, outcome: refusal };
-  if (!check) return { status: { phase: 'positioning', guidance }, outcome: null };
+  if (!check) return positioningStep;
 
   const verdict = yield* advanceCheck(check, observation, control.livenessThreshold, state.nowMs);
   if (verdict === 'interrupted') {
     cancelCheck(state);
-    return { status: { phase: 'positioning', guidance }, outcome: null };
+    return positioningStep;
   }
   const outcome =
     verdict === 'pending' ? null : yield* concludeCheck(state, check, verdict, observation);

@@ -32,7 +32,10 @@ export type ChallengeSide = 'left' | 'right';
 export type FaceStatus =
   /** The track is excluded, capture is disabled, or this sequence number has had its outcome. */
   | { phase: 'tracking' }
-  /** The capture gate is closed. `guidance` is null while only stable frames are lacking. */
+  /**
+   * The capture gate is closed, or the face in an excluded track may be someone else's. `guidance`
+   * is null while only stable frames are lacking.
+   */
   | { phase: 'positioning'; guidance: Guidance | null }
   | { phase: 'checking' }
   /** After the turn, `hasTurned` is true until the attendee faces the camera again. */

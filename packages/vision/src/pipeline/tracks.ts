@@ -5,6 +5,8 @@ import type { Region } from '../models/sampling';
 
 /** The longest detection gap that a track survives. */
 const TRACK_TIMEOUT_MS = 2000;
+/** A shorter gap is a miss of the detector, in which nobody can take another's position. */
+const MIN_CHANGEOVER_MS = 250;
 const MIN_ASSOCIATION_OVERLAP = 0.15;
 /** A stable face moves, in face widths, by at most the detector's jitter plus a slow drift. */
 const MAX_JITTER = 0.08;
@@ -17,6 +19,8 @@ export interface Track {
   /** The latest embedding, when it did not match `template`. */
   mismatchedEmbedding: number[] | null;
   identifiedAtMs: number;
+  /** The start of a detection gap after which the face has not been identified. */
+  unconfirmedSinceMs: number | null;
   detection: Detection;
   isVisible: boolean;
   lastSeenAtMs: number;
@@ -30,6 +34,12 @@ export interface Track {
 export interface Tracker {
   tracks: Track[];
   lastTrackId: number;
+}
+
+/** When the person whom the track's id stands for was last known to be in it. */
+export function getLastPresenceMs(track: Track): number {
+  'worklet';
+  return track.unconfirmedSinceMs ?? track.lastSeenAtMs;
 }
 
 function isStableMotion(previous: Rectangle, current: Rectangle, elapsedMs: number): boolean {
@@ -48,6 +58,8 @@ function continueTrack(track: Track, detection: Detection, nowMs: number): void 
   track.stableFrameCount = isStable ? track.stableFrameCount + 1 : 1;
   track.isMoving = track.isVisible && !isStable;
   if (!isStable) track.meshRegion = null;
+  if (!track.isVisible && elapsedMs >= MIN_CHANGEOVER_MS)
+    track.unconfirmedSinceMs = getLastPresenceMs(track);
   track.detection = detection;
   track.lastSeenAtMs = nowMs;
 }
@@ -94,6 +106,7 @@ export function updateTracks(tracker: Tracker, detections: Detection[], nowMs: n
       template: null,
       mismatchedEmbedding: null,
       identifiedAtMs: -Infinity,
+      unconfirmedSinceMs: null,
       detection,
       isVisible: true,
       lastSeenAtMs: nowMs,
