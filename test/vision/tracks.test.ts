@@ -81,7 +81,7 @@ test('after a gap, a face counts as the recorded person only once it is identifi
   const blurredScene = await renderImage(openImage(sceneBAtPositionOfA).blur(6));
   const analyses = [
     ...(await session.showFrames(blurredScene, 500)),
-    ...(await session.showFrames(sceneBAtPositionOfA, 150)),
+    ...(await session.showFrames(sceneBAtPositionOfA, 200)),
   ];
   expect(listPhases(analyses)).not.toContain('tracking');
   expect(analyses.at(-1).face.trackId).toBe(2);

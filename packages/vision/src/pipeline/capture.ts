@@ -66,6 +66,9 @@ function isIdentificationDue(
   const isCheckStarting =
     !state.check && isGateOpen(observation) && isCaptureAllowed(state, track.id, control);
   if (isCheckStarting || track.mismatchedEmbedding) return true;
+  // A newcomer takes two embeddings to split off. Timed like this, the second starts their check.
+  if (track.unconfirmedSinceMs !== null)
+    return track.stableFrameCount >= MIN_STABLE_FRAME_COUNT - 1;
   // A passive check embeds its first and last frames itself.
   if (state.check && !state.check.challenge) return false;
   // On a slow device, at most every second frame.
