@@ -7,6 +7,7 @@ function defineProject(name: string, testTimeout: number) {
 
 export default defineConfig({
   test: {
+    maxWorkers: 2,
     projects: [
       defineProject('unit', 60_000),
       defineProject('vision', 120_000),

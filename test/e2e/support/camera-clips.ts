@@ -1,4 +1,4 @@
-// Builds the Y4M clips that Chromium's fake camera plays. All clips of one size have equal length.
+// Builds the Y4M frames that Chromium's fake camera plays. All clips of one size have equal length.
 import type { RgbaImage, Size } from '@lintel/vision';
 import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
@@ -76,16 +76,13 @@ function convertToYuv({ pixels, width, height }: RgbaImage) {
 
 export function encodeClip(frames: RgbaImage[]) {
   const planes = frames.map(convertToYuv);
-  const header = `YUV4MPEG2 W${frames[0].width} H${frames[0].height} F30:1 Ip A1:1 C420jpeg\n`;
-  const chunks = FRAME_ORDER.flatMap(index => [
-    Buffer.from('FRAME\n'),
-    planes[index % planes.length],
-  ]);
-  return Buffer.concat([Buffer.from(header), ...chunks]);
+  return Buffer.concat(
+    FRAME_ORDER.flatMap(index => [Buffer.from('FRAME\n'), planes[index % planes.length]]),
+  );
 }
 
 export async function getClipPath(sceneName: string, size: Size = VGA) {
-  const path = join(SAMPLES_DIRECTORY, 'clips', `${sceneName}-${size.height}.y4m`);
+  const path = join(SAMPLES_DIRECTORY, 'clips', `${sceneName}-${size.height}.frames`);
   if (existsSync(path)) return path;
   const widthScale = (size.height * 4) / 3 / size.width;
   const frames = (await SCENES[sceneName]()).map(layers =>

@@ -1,17 +1,20 @@
-import { copyFile, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import type { Size } from '@lintel/vision';
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { findChromium } from '../../support/chromium';
-import { VGA, getClipPath } from './camera-clips';
+import { getClipPath } from './camera-clips';
 
 export type FakeCamera = Awaited<ReturnType<typeof createFakeCamera>>;
 
 /** A file that Chromium plays as its camera. Overwriting it changes what an open stream shows. */
-export async function createFakeCamera(size = VGA) {
+export async function createFakeCamera(size: Size, framesPerSecond: number) {
   const directory = await mkdtemp(join(tmpdir(), 'lintel-camera-'));
   const path = join(directory, 'camera.y4m');
-  await copyFile(await getClipPath('nobody', size), path);
-  const playClip = (bytes: Buffer) => writeFile(path, bytes, { flag: 'r+' });
+  const header = `YUV4MPEG2 W${size.width} H${size.height} F${framesPerSecond}:1 Ip A1:1 C420jpeg\n`;
+  const readClip = async (sceneName: string) => readFile(await getClipPath(sceneName, size));
+  const playClip = (clip: Buffer) => writeFile(path, [header, clip], { flag: 'r+' });
+  await writeFile(path, [header, await readClip('nobody')]);
   return {
     launchOptions: {
       executablePath: findChromium(),
@@ -23,7 +26,7 @@ export async function createFakeCamera(size = VGA) {
       ],
     },
     playClip,
-    show: async (sceneName: string) => playClip(await readFile(await getClipPath(sceneName, size))),
+    show: async (sceneName: string) => playClip(await readClip(sceneName)),
     close: () => rm(directory, { recursive: true }),
   };
 }

@@ -1,11 +1,15 @@
 import { test as base, expect } from '@playwright/test';
 import { BACKENDS } from './backends';
+import { VGA } from './camera-clips';
 import { createFakeCamera } from './fake-camera';
 import { createKioskPage } from './kiosk-page';
 import { serveWebBuild } from './web-build';
 
 export { expect };
 export { PERSON_A, PERSON_B } from './backends';
+
+/** Half a camera's usual rate, so that two kiosks can share two cores. */
+const FRAMES_PER_SECOND = 15;
 
 /** Tests of the production web build, whose camera is Chromium's fake capture device. */
 export const test = base.extend({
@@ -15,7 +19,7 @@ export const test = base.extend({
 
   camera: [
     async ({ browserName: _browserName }, use) => {
-      const camera = await createFakeCamera();
+      const camera = await createFakeCamera(VGA, FRAMES_PER_SECOND);
       await use(camera);
       await camera.close();
     },
