@@ -43,22 +43,26 @@ function loadTimeline(
     .execute();
 }
 
+/** The list of ids tells the planner how few rows change, so that it uses the primary key. */
 async function saveResolutions(
   database: Database,
   storedEvents: ResolvedEvent[],
   resolvedEvents: ResolvedEvent[],
 ): Promise<void> {
   const storedEventsById = new Map(storedEvents.map(event => [event.id, event]));
-  for (const event of resolvedEvents) {
-    const storedEvent = storedEventsById.get(event.id);
-    if (RESOLUTION_COLUMNS.every(column => event[column] === storedEvent?.[column])) continue;
-    const { resolvedDirection, isDuplicate, shiftId, endsOvernightShift } = event;
-    await database
-      .updateTable('events')
-      .set({ resolvedDirection, isDuplicate, shiftId, endsOvernightShift })
-      .where('id', '=', event.id)
-      .execute();
-  }
+  const changedEvents = resolvedEvents.filter(event =>
+    RESOLUTION_COLUMNS.some(column => event[column] !== storedEventsById.get(event.id)?.[column]),
+  );
+  await sql`
+    update events set
+      resolved_direction = "resolvedDirection", is_duplicate = "isDuplicate",
+      shift_id = "shiftId", ends_overnight_shift = "endsOvernightShift"
+    from json_to_recordset(${JSON.stringify(changedEvents)}) as changed (
+      id uuid, "resolvedDirection" text, "isDuplicate" boolean,
+      "shiftId" uuid, "endsOvernightShift" boolean
+    )
+    where events.id = changed.id and events.id = any (${changedEvents.map(({ id }) => id)})
+  `.execute(database);
 }
 
 /** The mark is stored so that finding a year's incomplete shifts need not examine every shift. */

@@ -1,7 +1,10 @@
 import { EMBEDDING_LENGTH } from '@lintel/vision';
 
-const BLOCK_LENGTH = 32;
+/** `accumulateBlock` is unrolled to this length. */
+const BLOCK_LENGTH = 16;
 const BLOCK_COUNT = EMBEDDING_LENGTH / BLOCK_LENGTH;
+/** A divisor of BLOCK_COUNT. Pruning after every block would cost more than it saves. */
+const PRUNING_INTERVAL = 4;
 /** Covers the rounding of the stored norms. */
 const BOUND_TOLERANCE = 1e-5;
 
@@ -17,17 +20,10 @@ interface RowSimilarity {
   cosineSimilarity: number;
 }
 
-/** Unrolled, and summed in pairs, so that the processor overlaps the additions. */
 function multiplyBlock(probe: Float32Array, values: Float32Array, rowIndex: number): number {
-  const { length } = probe;
+  const offset = rowIndex * BLOCK_LENGTH;
   let sum = 0;
-  for (let index = 0, offset = rowIndex * length; index < length; index += 8, offset += 8) {
-    const sum0 = probe[index] * values[offset] + probe[index + 1] * values[offset + 1];
-    const sum1 = probe[index + 2] * values[offset + 2] + probe[index + 3] * values[offset + 3];
-    const sum2 = probe[index + 4] * values[offset + 4] + probe[index + 5] * values[offset + 5];
-    const sum3 = probe[index + 6] * values[offset + 6] + probe[index + 7] * values[offset + 7];
-    sum += sum0 + sum1 + (sum2 + sum3);
-  }
+  for (let index = 0; index < BLOCK_LENGTH; index++) sum += probe[index] * values[offset + index];
   return sum;
 }
 
@@ -57,22 +53,33 @@ function copyBlock(source: Block, target: Block, rowIndex: number): void {
   target.tailNorms.set(source.tailNorms, rowIndex);
 }
 
-/** Adds the block's products to `sums`, and returns the row whose sum leads. */
+/** Adds the block's products to `sums`. The probe stays in registers, and additions overlap. */
 function accumulateBlock(
   probeBlock: Block,
   { values }: Block,
   rowIndexes: Int32Array,
   sums: Float64Array,
-): number {
-  let leaderIndex = rowIndexes[0];
-  let maxSum = -Infinity;
+): void {
+  const [p0, p1, p2, p3, p4, p5, p6, p7, p8, p9, p10, p11, p12, p13, p14, p15] = probeBlock.values;
   for (let position = 0; position < rowIndexes.length; position++) {
     const rowIndex = rowIndexes[position];
-    const sum = (sums[rowIndex] += multiplyBlock(probeBlock.values, values, rowIndex));
-    if (sum > maxSum) {
-      maxSum = sum;
-      leaderIndex = rowIndex;
-    }
+    const at = rowIndex * BLOCK_LENGTH;
+    const sum0 = p0 * values[at] + p1 * values[at + 1];
+    const sum1 = p2 * values[at + 2] + p3 * values[at + 3];
+    const sum2 = p4 * values[at + 4] + p5 * values[at + 5];
+    const sum3 = p6 * values[at + 6] + p7 * values[at + 7];
+    const sum4 = p8 * values[at + 8] + p9 * values[at + 9];
+    const sum5 = p10 * values[at + 10] + p11 * values[at + 11];
+    const sum6 = p12 * values[at + 12] + p13 * values[at + 13];
+    const sum7 = p14 * values[at + 14] + p15 * values[at + 15];
+    sums[rowIndex] += sum0 + sum1 + (sum2 + sum3) + (sum4 + sum5 + (sum6 + sum7));
+  }
+}
+
+function findLeadingRow(rowIndexes: Int32Array, sums: Float64Array): number {
+  let leaderIndex = rowIndexes[0];
+  for (let position = 1; position < rowIndexes.length; position++) {
+    if (sums[rowIndexes[position]] > sums[leaderIndex]) leaderIndex = rowIndexes[position];
   }
   return leaderIndex;
 }
@@ -114,7 +121,9 @@ export class TemplateMatrix {
     const sums = new Float64Array(this.blocks[0].tailNorms.length);
     let remainingRows: Int32Array = rowIndexes.slice();
     for (const [index, block] of this.blocks.entries()) {
-      const leaderIndex = accumulateBlock(probeBlocks[index], block, remainingRows, sums);
+      accumulateBlock(probeBlocks[index], block, remainingRows, sums);
+      if ((index + 1) % PRUNING_INTERVAL > 0) continue;
+      const leaderIndex = findLeadingRow(remainingRows, sums);
       // Any row's similarity is a lower bound on the best one's.
       const minSum = this.computeSimilarity(probeBlocks, leaderIndex) - margin;
       remainingRows = pruneRows(probeBlocks[index], block, remainingRows, sums, minSum);
