@@ -70,14 +70,18 @@ export class DeliveryScheduler {
 
   /** One pass over the queue, oldest first. Returns when the next pass is due, or Infinity. */
   private async sendDueRecords(): Promise<number> {
-    const { records } = this.storage;
+    const { records, faceData } = this.storage;
+    const queue = records.listQueued();
     let nextPassMs = Infinity;
-    for (const { id } of records.listQueued()) {
+    for (const [index, { id }] of queue.entries()) {
       if (this.isPaused || this.isFlushRequested) break;
       const record = records.getRecord(id);
       if (record?.status !== 'pending' || this.isWaitingForEarlierRecord(record)) continue;
       if ((this.retryTimesMs.get(id) ?? -Infinity) <= this.clock.getMonotonicMs()) {
-        await this.verifyReachability(await this.attemptDelivery(record));
+        const attempt = this.attemptDelivery(record);
+        const next: OutboxRecord | undefined = queue[index + 1];
+        if (next?.kind === 'event' && next.faceImagePath) faceData.prefetch(next.faceImagePath);
+        await this.verifyReachability(await attempt);
       }
       if (records.getRecord(id)?.status !== 'pending') continue;
       nextPassMs = Math.min(nextPassMs, this.retryTimesMs.get(id) ?? Infinity);

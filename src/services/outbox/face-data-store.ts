@@ -21,6 +21,8 @@ function getEmbeddingKey(imagePath: string): string {
  * `listPaths` finds whatever an interruption leaves behind.
  */
 export class FaceDataStore {
+  private prefetched: { imagePath: string; data: Promise<FaceData | null> } | null = null;
+
   constructor(
     private readonly imageStore: ImageStore,
     private readonly store: KeyValueStore,
@@ -38,13 +40,15 @@ export class FaceDataStore {
     return imagePath;
   }
 
+  /** Starts the read that the next `load` of `imagePath` would make. */
+  prefetch(imagePath: string): void {
+    this.prefetched = { imagePath, data: this.read(imagePath).catch(() => null) };
+  }
+
   async load(imagePath: string): Promise<FaceData> {
-    const [face, text] = await Promise.all([
-      this.imageStore.getUploadPart(imagePath),
-      this.store.getItem(getEmbeddingKey(imagePath)),
-    ]);
-    if (text === null) throw new Error('The stored embedding is missing');
-    return { face, ...parseStored(storedEmbeddingSchema, text) };
+    const { prefetched } = this;
+    this.prefetched = null;
+    return (prefetched?.imagePath === imagePath && (await prefetched.data)) || this.read(imagePath);
   }
 
   async delete(imagePath: string): Promise<void> {
@@ -54,5 +58,14 @@ export class FaceDataStore {
 
   listPaths(): Promise<string[]> {
     return this.imageStore.listPaths();
+  }
+
+  private async read(imagePath: string): Promise<FaceData> {
+    const [face, text] = await Promise.all([
+      this.imageStore.getUploadPart(imagePath),
+      this.store.getItem(getEmbeddingKey(imagePath)),
+    ]);
+    if (text === null) throw new Error('The stored embedding is missing');
+    return { face, ...parseStored(storedEmbeddingSchema, text) };
   }
 }
