@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING, type ColorName } from '../../themes';
 import { ThemedIcon } from '../images/ThemedIcon';
@@ -12,7 +12,7 @@ interface TagProps {
 }
 
 /** A state told by icon, colour and words together. */
-export function Tag({ icon, color, label }: TagProps): ReactElement {
+export const Tag = memo(function Tag({ icon, color, label }: TagProps): ReactElement {
   return (
     <View style={styles.tag}>
       <ThemedIcon icon={icon} color={color} size={18} />
@@ -21,7 +21,7 @@ export function Tag({ icon, color, label }: TagProps): ReactElement {
       </ThemedText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tag: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { usePalette, type ColorName } from '../../themes';
 
@@ -10,7 +10,7 @@ interface ThemedIconProps {
 }
 
 /** A decorative icon. The words beside it, or its button's label, carry the meaning. */
-export function ThemedIcon({
+export const ThemedIcon = memo(function ThemedIcon({
   icon: Icon,
   color = 'text',
   size = 24,
@@ -20,4 +20,4 @@ export function ThemedIcon({
       <Icon color={usePalette()[color]} size={Math.round(size)} />
     </View>
   );
-}
+});

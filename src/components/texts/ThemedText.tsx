@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { TEXT_STYLES, usePalette, type ColorName, type TextVariant } from '../../themes';
 
@@ -12,7 +12,7 @@ interface ThemedTextProps extends TextProps {
   isCentered?: boolean;
 }
 
-export function ThemedText({
+export const ThemedText = memo(function ThemedText({
   variant = 'body',
   color = 'text',
   scale = 1,
@@ -34,4 +34,4 @@ export function ThemedText({
       {...textProps}
     />
   );
-}
+});

@@ -1,6 +1,6 @@
 import Diamond from 'lucide-react-native/icons/diamond';
 import Triangle from 'lucide-react-native/icons/triangle';
-import type { ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Path, Text } from 'react-native-svg';
@@ -39,19 +39,9 @@ function buildBars(binCounts: number[]): string[] {
   });
 }
 
-export function ScoreHistogram({
-  evidence,
-  threshold,
-}: {
-  evidence: Evidence;
-  threshold: number;
-}): ReactElement {
-  const { t } = useTranslation();
+/** The baseline, report markers and labels, none of which depend on the threshold. */
+const ScoreAxis = memo(function ScoreAxis({ evidence }: { evidence: Evidence }): ReactElement {
   const palette = usePalette();
-  const bars = buildBars(evidence.binCounts);
-  const width = getBinX(bars.length) + MARGIN;
-  const thresholdIndex = getBinIndex(threshold);
-  const thresholdX = getBinX(thresholdIndex) - (BIN_WIDTH - BAR_WIDTH) / 2;
 
   function buildMarkers(type: (typeof REPORT_TYPES)[number]): string {
     return evidence.reportedCaptures
@@ -62,6 +52,49 @@ export function ScoreHistogram({
   }
 
   return (
+    <>
+      <Line
+        x1={MARGIN}
+        x2={getBinX(evidence.binCounts.length)}
+        y1={BASELINE_Y}
+        y2={BASELINE_Y}
+        stroke={palette.inputBorder}
+      />
+      {REPORT_TYPES.map(type => (
+        <Path key={type} d={buildMarkers(type)} fill={palette[REPORT_MARKERS[type].color]} />
+      ))}
+      {AXIS_SCORES.map(score => (
+        <Text
+          key={score}
+          x={getBinX(getBinIndex(score))}
+          y={LABEL_Y}
+          fill={palette.secondaryText}
+          fontFamily={FONTS.regular}
+          fontSize={14}
+          textAnchor="middle"
+        >
+          {score.toFixed(2)}
+        </Text>
+      ))}
+    </>
+  );
+});
+
+export function ScoreHistogram({
+  evidence,
+  threshold,
+}: {
+  evidence: Evidence;
+  threshold: number;
+}): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const bars = useMemo(() => buildBars(evidence.binCounts), [evidence]);
+  const width = getBinX(bars.length) + MARGIN;
+  const thresholdIndex = getBinIndex(threshold);
+  const thresholdX = getBinX(thresholdIndex) - (BIN_WIDTH - BAR_WIDTH) / 2;
+
+  return (
     <View>
       <View
         role="img"
@@ -69,13 +102,7 @@ export function ScoreHistogram({
         style={{ aspectRatio: width / HEIGHT }}
       >
         <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${HEIGHT}`}>
-          <Line
-            x1={MARGIN}
-            x2={width - MARGIN}
-            y1={BASELINE_Y}
-            y2={BASELINE_Y}
-            stroke={palette.inputBorder}
-          />
+          <ScoreAxis evidence={evidence} />
           <Path d={bars.slice(0, thresholdIndex).join('')} fill={palette.inputBorder} />
           <Path d={bars.slice(thresholdIndex).join('')} fill={palette.accent} />
           <Line
@@ -86,22 +113,6 @@ export function ScoreHistogram({
             stroke={palette.text}
             strokeWidth={2}
           />
-          {REPORT_TYPES.map(type => (
-            <Path key={type} d={buildMarkers(type)} fill={palette[REPORT_MARKERS[type].color]} />
-          ))}
-          {AXIS_SCORES.map(score => (
-            <Text
-              key={score}
-              x={getBinX(getBinIndex(score))}
-              y={LABEL_Y}
-              fill={palette.secondaryText}
-              fontFamily={FONTS.regular}
-              fontSize={14}
-              textAnchor="middle"
-            >
-              {score.toFixed(2)}
-            </Text>
-          ))}
         </Svg>
       </View>
       {evidence.reportedCaptures.length > 0 && (

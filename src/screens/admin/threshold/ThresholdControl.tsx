@@ -7,7 +7,7 @@ import {
 } from '@lintel/contract';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, PillButton, SegmentedControl, ThemedText } from '../../../components';
@@ -23,6 +23,26 @@ interface ThresholdControlProps {
   presets: ThresholdPresets;
   onChange: (value: number) => void;
 }
+
+/** Memoised, because most steps of the slider select no other preset. */
+const PresetPicker = memo(function PresetPicker({
+  selectedName,
+  presets,
+  onChange,
+}: Pick<ThresholdControlProps, 'presets' | 'onChange'> & {
+  selectedName: keyof ThresholdPresets | undefined;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <SegmentedControl
+      label={t('threshold.presets.label')}
+      options={PRESET_NAMES}
+      getOptionLabel={name => `${t(`threshold.presets.${name}`)}\n${formatScore(presets[name])}`}
+      value={selectedName}
+      onChange={name => onChange(presets[name])}
+    />
+  );
+});
 
 export function ThresholdControl({
   label,
@@ -69,12 +89,10 @@ export function ThresholdControl({
         recommendedValue={presets.recommended}
         onChange={onChange}
       />
-      <SegmentedControl
-        label={t('threshold.presets.label')}
-        options={PRESET_NAMES}
-        getOptionLabel={name => `${t(`threshold.presets.${name}`)}\n${formatScore(presets[name])}`}
-        value={PRESET_NAMES.find(name => presets[name] === value)}
-        onChange={name => onChange(presets[name])}
+      <PresetPicker
+        selectedName={PRESET_NAMES.find(name => presets[name] === value)}
+        presets={presets}
+        onChange={onChange}
       />
     </Card>
   );
