@@ -152,7 +152,7 @@ describe('head turn', () => {
 describe('the face that is sent is the face that passed', () => {
   test('another face swapped in during the check gets a check of its own', async () => {
     const { session } = startSession(12);
-    expect((await session.showFrames(sceneA, 700)).at(-1).face.status.phase).toBe('checking');
+    expect((await session.showFrames(sceneA, 600)).at(-1).face.status.phase).toBe('checking');
     expect(listOutcomes(await session.showFrames(sceneBAtPositionOfA, 400))).toEqual([]);
     const { outcome } = await session.runPassiveCheck(sceneBAtPositionOfA);
     const { outcome: outcomeB } = await startSession().session.runPassiveCheck(sceneB);
@@ -168,8 +168,8 @@ describe('the face that is sent is the face that passed', () => {
   });
 
   test('a picture of the same person in the last frame is not sent', async () => {
-    const { session, adjustment, waitForOutcome } = startSession(12);
-    await session.showFrames(sceneA, 700);
+    const { session, adjustment, waitForOutcome } = startSession(24);
+    await session.showFrames(sceneA, 600);
     adjustment.logit = -8;
     expect((await waitForOutcome()).kind).toBe('fake');
   });

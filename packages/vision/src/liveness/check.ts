@@ -77,9 +77,10 @@ export function* advanceCheck(
   const { samples } = check;
   if (guidance === null) {
     const { boundingBox } = track.detection;
-    samples.push(yield* sampleLiveness(source, boundingBox, luma, samples.length));
-    const isDue =
-      samples.length >= LIVENESS_CROPS.length && nowMs - check.startedAtMs >= MIN_CHECK_DURATION_MS;
+    const isDue = nowMs - check.startedAtMs >= MIN_CHECK_DURATION_MS;
+    // A slow device has had fewer frames than there are crops, so this frame gives the rest.
+    do samples.push(yield* sampleLiveness(source, boundingBox, luma, samples.length));
+    while (isDue && samples.length < LIVENESS_CROPS.length);
     if (!isDue) return 'pending';
     if (!check.challenge && isClearlyFake(samples)) return 'fake';
     if (check.requiredTurnCount === 0 && getCheckScore(check) >= threshold) {

@@ -34,9 +34,9 @@ export function startFrameLoop(
 
   worker.onmessage = ({ data: reply }: MessageEvent<WorkerReply>) => {
     if (reply.type === 'failure') return getProps().onFailure(reply);
-    if (reply.type === 'analysis') getProps().onAnalysis(reply.result, reply.durationsMs);
     isWorkerIdle = true;
     sendFrame();
+    if (reply.type === 'analysis') getProps().onAnalysis(reply.result, reply.durationsMs);
   };
   worker.onerror = ({ message = 'The pipeline worker did not load' }) =>
     getProps().onFailure({ source: 'pipeline', message });
