@@ -23,8 +23,8 @@ export function getFrameRectangle(
 ): Rectangle {
   if (!boundingBox) {
     const side = GUIDE_FRACTION * Math.min(viewport.width, viewport.height);
-    const [x, y] = [(viewport.width - side) / 2, (viewport.height - side) / 2];
-    return addMargin({ x, y, width: side, height: side });
+    const { width, height } = addMargin({ x: 0, y: 0, width: side, height: side });
+    return { x: (viewport.width - width) / 2, y: (viewport.height - height) / 2, width, height };
   }
   const { x, y, width, height } = boundingBox;
   return addMargin({
