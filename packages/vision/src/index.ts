@@ -10,7 +10,7 @@ export {
   fuseEmbeddings,
   normalizeEmbedding,
 } from './recognition/embedding';
-export { computeMatchScore, MAX_GALLERY_SIZE } from './recognition/match-score';
+export { computeMatchScore } from './recognition/match-score';
 export { analyzePhoto, type PhotoAnalysis } from './recognition/photo';
 export { analyzeFrame } from './pipeline/analyze-frame';
 export { createPipelineState, type PipelineState } from './pipeline/state';

@@ -21,8 +21,6 @@ const FPIR_BY_SCORE: Knot[] = [
 ];
 /** Smaller galleries are scored like one of this size, so their FPIR is lower. */
 export const REFERENCE_GALLERY_SIZE = 400;
-/** Beyond this the score is still corrected, but too many enrolled people are refused. */
-export const MAX_GALLERY_SIZE = 10_000;
 
 export function computeScoreFromTail(
   tail: FalseMatchTail,
